@@ -1,0 +1,90 @@
+import { and, count, eq, gt, isNull, lte, max, min, or, sql } from 'drizzle-orm';
+
+import { applyReactivation, type Item } from '../domain/item';
+import { defineStatement } from './database';
+import { readItemRow, toItem } from './item-rows';
+import { items } from './schema';
+import type { Store } from './store';
+
+const isInList = eq(items.listId, sql.placeholder('listId'));
+
+// Each branch names the list, so that SQLite uses one index per branch and skips the done rows.
+const isActiveInList = or(
+  and(isInList, isNull(items.doneAt)),
+  and(isInList, lte(items.reactivateAt, sql.placeholder('time'))),
+);
+
+const selectItems = defineStatement((database) =>
+  database.select().from(items).where(isInList).orderBy(items.position, items.id).prepare(),
+);
+
+const selectActiveItemIds = defineStatement((database) =>
+  database
+    .select({ id: items.id })
+    .from(items)
+    .where(isActiveInList)
+    // The unary plus keeps SQLite from scanning the whole list through the position index.
+    .orderBy(sql`+${items.position}`, items.id)
+    .prepare(),
+);
+
+const selectActiveItemCount = defineStatement((database) =>
+  database.select({ itemCount: count() }).from(items).where(isActiveInList).prepare(),
+);
+
+const selectItemCount = defineStatement((database) =>
+  database.select({ itemCount: count() }).from(items).where(isInList).prepare(),
+);
+
+const selectLastPosition = defineStatement((database) =>
+  database
+    .select({ position: max(items.position) })
+    .from(items)
+    .where(isInList)
+    .prepare(),
+);
+
+const selectNextReactivationTime = defineStatement((database) =>
+  database
+    .select({ reactivateAt: min(items.reactivateAt) })
+    .from(items)
+    .where(and(isInList, gt(items.reactivateAt, sql.placeholder('time'))))
+    .prepare(),
+);
+
+export function getItem(store: Store, itemId: string): Item | undefined {
+  const item = readItemRow(store, itemId);
+  return item && applyReactivation(item, store.getTime());
+}
+
+/** Returns the active and done items in position order. */
+export function getItems(store: Store, listId: string): Item[] {
+  const time = store.getTime();
+  const rows = selectItems(store.database).all({ listId });
+  return rows.map((row) => applyReactivation(toItem(row), time));
+}
+
+/** Returns the ids of the active items in position order. */
+export function getActiveItemIds(store: Store, listId: string): string[] {
+  const rows = selectActiveItemIds(store.database).all({ listId, time: store.getTime() });
+  return rows.map((row) => row.id);
+}
+
+/** Counts the items that are active at `time`, including those that are reactivated by then. */
+export function getActiveItemCount(store: Store, listId: string, time = store.getTime()): number {
+  return selectActiveItemCount(store.database).get({ listId, time })?.itemCount ?? 0;
+}
+
+export function getItemCount(store: Store, listId: string): number {
+  return selectItemCount(store.database).get({ listId })?.itemCount ?? 0;
+}
+
+/** Returns 0 for an empty list. */
+export function getLastPosition(store: Store, listId: string): number {
+  return selectLastPosition(store.database).get({ listId })?.position ?? 0;
+}
+
+export function getNextReactivationTime(store: Store, listId: string): number | null {
+  const time = store.getTime();
+  return selectNextReactivationTime(store.database).get({ listId, time })?.reactivateAt ?? null;
+}

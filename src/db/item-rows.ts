@@ -1,0 +1,79 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Item } from '../domain/item';
+import { toRecurrence } from '../domain/recurrence';
+import { defineStatement } from './database';
+import { items } from './schema';
+import type { Store } from './store';
+import { getItemTopic, getListTopic } from './topics';
+
+const selectItem = defineStatement((database) =>
+  database
+    .select()
+    .from(items)
+    .where(eq(items.id, sql.placeholder('id')))
+    .prepare(),
+);
+
+const upsertItem = defineStatement((database) =>
+  database
+    .insert(items)
+    .values({
+      id: sql.placeholder('id'),
+      listId: sql.placeholder('listId'),
+      title: sql.placeholder('title'),
+      note: sql.placeholder('note'),
+      position: sql.placeholder('position'),
+      recurrenceValue: sql.placeholder('recurrenceValue'),
+      recurrenceUnit: sql.placeholder('recurrenceUnit'),
+      doneAt: sql.placeholder('doneAt'),
+      reactivateAt: sql.placeholder('reactivateAt'),
+    })
+    .onConflictDoUpdate({
+      target: items.id,
+      set: {
+        title: sql`excluded.title`,
+        note: sql`excluded.note`,
+        position: sql`excluded.position`,
+        recurrenceValue: sql`excluded.recurrence_value`,
+        recurrenceUnit: sql`excluded.recurrence_unit`,
+        doneAt: sql`excluded.done_at`,
+        reactivateAt: sql`excluded.reactivate_at`,
+      },
+    })
+    .prepare(),
+);
+
+const deleteItem = defineStatement((database) =>
+  database
+    .delete(items)
+    .where(eq(items.id, sql.placeholder('id')))
+    .returning({ listId: items.listId })
+    .prepare(),
+);
+
+export function toItem(row: typeof items.$inferSelect): Item {
+  const { recurrenceValue, recurrenceUnit, ...fields } = row;
+  return { ...fields, recurrence: toRecurrence(recurrenceValue, recurrenceUnit) };
+}
+
+/** Returns the item as stored, without the reactivation rule. */
+export function readItemRow(store: Store, itemId: string): Item | undefined {
+  const row = selectItem(store.database).get({ id: itemId });
+  return row && toItem(row);
+}
+
+export function writeItemRow(store: Store, item: Item): void {
+  upsertItem(store.database).run({
+    ...item,
+    recurrenceValue: item.recurrence?.value ?? null,
+    recurrenceUnit: item.recurrence?.unit ?? null,
+  });
+  store.markChanged(getItemTopic(item.id), getListTopic(item.listId));
+}
+
+export function deleteItemRow(store: Store, itemId: string): void {
+  for (const { listId } of deleteItem(store.database).all({ id: itemId })) {
+    store.markChanged(getItemTopic(itemId), getListTopic(listId));
+  }
+}

@@ -1,0 +1,24 @@
+/**
+ * A part of the database that readers subscribe to:
+ * - `lists`: which lists exist, and their names and colours
+ * - `list:<id>`: anything of one list, including its items, members, reminder and pending changes
+ * - `item:<id>`: one item
+ * - the other topics: the table of that name
+ */
+export type Topic =
+  | 'lists'
+  | `list:${string}`
+  | `item:${string}`
+  | 'templates'
+  | 'reminders'
+  | 'outbox'
+  | 'profile'
+  | 'syncState';
+
+export function getListTopic(listId: string): Topic {
+  return `list:${listId}`;
+}
+
+export function getItemTopic(itemId: string): Topic {
+  return `item:${itemId}`;
+}

@@ -1,0 +1,30 @@
+export const RECURRENCE_UNITS = ['hours', 'days', 'weeks'] as const;
+
+export type RecurrenceUnit = (typeof RECURRENCE_UNITS)[number];
+
+export interface Recurrence {
+  value: number;
+  unit: RecurrenceUnit;
+}
+
+/** Fixed durations: a day is 24 hours, also across a daylight-saving change. */
+const UNIT_DURATION_MS: Record<RecurrenceUnit, number> = {
+  hours: 3_600_000,
+  days: 86_400_000,
+  weeks: 604_800_000,
+};
+
+export function getReactivationTime(
+  doneAt: number | null,
+  recurrence: Recurrence | null,
+): number | null {
+  if (doneAt === null || recurrence === null) {
+    return null;
+  }
+  return doneAt + recurrence.value * UNIT_DURATION_MS[recurrence.unit];
+}
+
+/** Joins the two columns that SQLite and the API use for a recurrence. */
+export function toRecurrence(value: number | null, unit: RecurrenceUnit | null): Recurrence | null {
+  return value === null || unit === null ? null : { value, unit };
+}

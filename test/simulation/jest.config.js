@@ -1,0 +1,1 @@
+module.exports = require('../node-jest-config')(__dirname);

@@ -1,0 +1,107 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationMs, radius, spacing } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { Banner } from './banner';
+import { Button } from './button';
+import { Overlay } from './overlay';
+import { OverlayTitle } from './overlay-title';
+import { Text } from './text';
+
+const ENTERING = FadeIn.duration(durationMs.short);
+const EXITING = FadeOut.duration(durationMs.short);
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  /** States the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Shows progress, and keeps the dialog open until the action has ended. */
+  isLoading?: boolean;
+  errorMessage?: string;
+  onConfirm(): void;
+  onDismiss(): void;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isLoading = false,
+  errorMessage,
+  onConfirm,
+  onDismiss,
+}: ConfirmDialogProps) {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!isVisible) {
+    return null;
+  }
+
+  function dismissUnlessLoading() {
+    if (!isLoading) {
+      onDismiss();
+    }
+  }
+
+  return (
+    <Overlay label={title} onDismiss={dismissUnlessLoading}>
+      <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
+        <Animated.View
+          entering={ENTERING}
+          exiting={EXITING}
+          style={[styles.dialog, { backgroundColor: colors.surface }]}
+        >
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <OverlayTitle title={title} />
+            <Text color="onSurfaceVariant">{message}</Text>
+            {errorMessage !== undefined && (
+              <Banner tone="error" icon="alert-circle-outline" message={errorMessage} />
+            )}
+            <View style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                isDestructive={isDestructive}
+                isLoading={isLoading}
+                onPress={() => onConfirm()}
+              />
+              <Button
+                label={cancelLabel}
+                variant="text"
+                isDisabled={isLoading}
+                onPress={() => onDismiss()}
+              />
+            </View>
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 20,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 340,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  content: { gap: spacing.controlGap, padding: 24, paddingBottom: 12 },
+  actions: { gap: 6, marginTop: spacing.formGap },
+});

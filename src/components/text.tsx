@@ -1,0 +1,33 @@
+import type { Ref } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme, type ColorToken } from '../theme/theme';
+import { typography, type TextVariant } from '../theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  isCentered?: boolean;
+  ref?: Ref<NativeText>;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'onSurface',
+  isCentered = false,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { opacity } from '../theme/metrics';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button, unless `role` says otherwise, that dims while it is pressed or disabled. */
+export function Touchable({ style, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        props.disabled && { opacity: opacity.disabled },
+        style,
+        pressed && { opacity: opacity.pressed },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import { ConfirmDialog } from './confirm-dialog';
+
+/**
+ * Asks before the user leaves a screen that has unsaved edits. Render `discardDialog`, and call
+ * `allowLeaving` before navigating away after a save. A navigation reset is never intercepted: it
+ * means that the edited data no longer exists.
+ */
+export function useDiscardGuard(hasEdits: boolean) {
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasEdits, ({ data: { action } }) => {
+    if (isLeavingAllowed.current || action.type === 'RESET') {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  const allowLeaving = useCallback(() => {
+    isLeavingAllowed.current = true;
+  }, []);
+
+  const discardDialog = blockedAction && (
+    <ConfirmDialog
+      isVisible
+      title="Discard changes?"
+      message="What you changed here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onDismiss={() => setBlockedAction(null)}
+    />
+  );
+
+  return { discardDialog, allowLeaving };
+}

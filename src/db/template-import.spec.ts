@@ -1,0 +1,142 @@
+import { createTestStore } from '../../test/create-test-store';
+import { FakeClock, MINUTE_MS } from '../../test/fakes/fake-clock';
+import {
+  buildTitles,
+  getListTitles,
+  insertList,
+  insertTemplate,
+} from '../../test/template-factories';
+import { getActiveItemCount, getItems } from './item-queries';
+import { addItems, completeItem } from './items';
+import { getList } from './lists';
+import { getTemplateIdsByLastUse, getTemplateIdsByName } from './template-summaries';
+import {
+  createListFromTemplate,
+  deleteTemplate,
+  getTemplate,
+  importTemplate,
+  undoImport,
+} from './templates';
+
+let clock;
+let store;
+
+beforeEach(async () => {
+  clock = new FakeClock();
+  store = await createTestStore(clock);
+});
+
+describe('importing a template', () => {
+  it('appends after the last position, also when that item is done', () => {
+    const listId = insertList(store, 'Trip', ['Tickets', 'Hat']);
+    completeItem(store, getItems(store, listId)[1].id);
+
+    importTemplate(store, listId, insertTemplate(store, 'Travel', ['Passport', 'Chargers']));
+
+    expect(getListTitles(store, listId)).toEqual(['Tickets', 'Hat', 'Passport', 'Chargers']);
+  });
+
+  it('adds active items with their recurrence', () => {
+    const recurrence = { value: 4, unit: 'weeks' };
+    const listId = insertList(store, 'House');
+
+    importTemplate(store, listId, insertTemplate(store, 'Clean', [{ title: 'Oven', recurrence }]));
+
+    expect(getItems(store, listId)).toMatchObject([{ title: 'Oven', recurrence, doneAt: null }]);
+  });
+
+  it('allows duplicate titles', () => {
+    const listId = insertList(store, 'Trip', ['Passport']);
+
+    importTemplate(store, listId, insertTemplate(store, 'Travel', ['Passport']));
+
+    expect(getListTitles(store, listId)).toEqual(['Passport', 'Passport']);
+  });
+
+  it('notifies readers once for 300 items', () => {
+    const listId = insertList(store, 'Trip');
+    const template = insertTemplate(store, 'Long', buildTitles(300));
+    const listener = jest.fn();
+    store.subscribe(listener);
+
+    importTemplate(store, listId, template);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('fills a list to exactly 500 active items', () => {
+    const listId = insertList(store, 'Trip', buildTitles(200));
+
+    importTemplate(store, listId, insertTemplate(store, 'Long', buildTitles(300)));
+
+    expect(getActiveItemCount(store, listId)).toBe(500);
+  });
+
+  it('adds nothing past 500 active items, and says how many fit', () => {
+    const listId = insertList(store, 'Trip', buildTitles(201));
+    const template = insertTemplate(store, 'Long', buildTitles(300));
+
+    expect(() => importTemplate(store, listId, template)).toThrow('299 of these 300 fit');
+    expect(getActiveItemCount(store, listId)).toBe(201);
+  });
+
+  it('does not count a refused import as a use', () => {
+    const listId = insertList(store, 'Trip', buildTitles(500));
+    const template = insertTemplate(store, 'Travel');
+
+    expect(() => importTemplate(store, listId, template)).toThrow('500');
+    expect(getTemplate(store, template.id).lastUsedAt).toBeNull();
+  });
+
+  it('is undone without touching the other items', () => {
+    const listId = insertList(store, 'Trip', ['Passport']);
+    const itemIds = importTemplate(store, listId, insertTemplate(store, 'Travel', ['Passport']));
+    addItems(store, listId, [{ title: 'Hat', recurrence: null }]);
+
+    undoImport(store, itemIds);
+
+    expect(getListTitles(store, listId)).toEqual(['Passport', 'Hat']);
+  });
+});
+
+describe('creating a list from a template', () => {
+  it("creates the list with the template's items", () => {
+    const template = insertTemplate(store, 'Travel', ['Passport', 'Chargers']);
+
+    const listId = createListFromTemplate(store, { name: 'Lisbon', color: 'teal' }, template.id);
+
+    expect(getList(store, listId)).toMatchObject({ name: 'Lisbon', color: 'teal' });
+    expect(getListTitles(store, listId)).toEqual(['Passport', 'Chargers']);
+  });
+
+  it('creates an empty list when the template was deleted meanwhile', () => {
+    const template = insertTemplate(store, 'Travel');
+    deleteTemplate(store, template.id);
+
+    const listId = createListFromTemplate(store, { name: 'Lisbon', color: null }, template.id);
+
+    expect(getListTitles(store, listId)).toEqual([]);
+  });
+});
+
+describe('template order', () => {
+  const getName = (templateId) => getTemplate(store, templateId).name;
+
+  it('sorts by name without regard to case', () => {
+    ['Travel', 'basics', 'Deep clean'].forEach((name) => insertTemplate(store, name));
+
+    expect(getTemplateIdsByName(store).map(getName)).toEqual(['basics', 'Deep clean', 'Travel']);
+  });
+
+  it('puts the most recently used first and the unused last', () => {
+    const listId = insertList(store, 'Trip');
+    const [, clean, travel] = ['Basics', 'Clean', 'Travel'].map((name) =>
+      insertTemplate(store, name),
+    );
+    importTemplate(store, listId, clean);
+    clock.advance(MINUTE_MS);
+    importTemplate(store, listId, travel);
+
+    expect(getTemplateIdsByLastUse(store).map(getName)).toEqual(['Travel', 'Clean', 'Basics']);
+  });
+});

@@ -1,4 +1,4 @@
-import { and, count, eq, gt, isNull, lte, max, min, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNotNull, isNull, lte, max, min, or, sql } from 'drizzle-orm';
 
 import { applyReactivation, type Item } from '../domain/item';
 import { defineStatement } from './database';
@@ -6,13 +6,22 @@ import { readItemRow, toItem } from './item-rows';
 import { items } from './schema';
 import type { Store } from './store';
 
-const isInList = eq(items.listId, sql.placeholder('listId'));
+export const isInList = eq(items.listId, sql.placeholder('listId'));
 
 // Each branch names the list, so that SQLite uses one index per branch and skips the done rows.
 const isActiveInList = or(
   and(isInList, isNull(items.doneAt)),
   and(isInList, lte(items.reactivateAt, sql.placeholder('time'))),
 );
+
+export const isDoneInList = and(
+  isInList,
+  isNotNull(items.doneAt),
+  or(isNull(items.reactivateAt), gt(items.reactivateAt, sql.placeholder('time'))),
+);
+
+// The unary plus keeps SQLite from scanning the whole list through the position index.
+const ACTIVE_ORDER = [sql`+${items.position}`, items.id];
 
 const selectItems = defineStatement((database) =>
   database.select().from(items).where(isInList).orderBy(items.position, items.id).prepare(),
@@ -23,8 +32,34 @@ const selectActiveItemIds = defineStatement((database) =>
     .select({ id: items.id })
     .from(items)
     .where(isActiveInList)
-    // The unary plus keeps SQLite from scanning the whole list through the position index.
-    .orderBy(sql`+${items.position}`, items.id)
+    .orderBy(...ACTIVE_ORDER)
+    .prepare(),
+);
+
+const selectActiveItems = defineStatement((database) =>
+  database
+    .select()
+    .from(items)
+    .where(isActiveInList)
+    .orderBy(...ACTIVE_ORDER)
+    .prepare(),
+);
+
+const selectDoneItemIds = defineStatement((database) =>
+  database
+    .select({ id: items.id })
+    .from(items)
+    .where(isDoneInList)
+    .orderBy(sql`${items.reactivateAt} nulls last`, desc(items.doneAt), items.position, items.id)
+    .prepare(),
+);
+
+const selectClearableItem = defineStatement((database) =>
+  database
+    .select({ id: items.id })
+    .from(items)
+    .where(and(isInList, isNotNull(items.doneAt), isNull(items.reactivateAt)))
+    .limit(1)
     .prepare(),
 );
 
@@ -68,6 +103,29 @@ export function getItems(store: Store, listId: string): Item[] {
 export function getActiveItemIds(store: Store, listId: string): string[] {
   const rows = selectActiveItemIds(store.database).all({ listId, time: store.getTime() });
   return rows.map((row) => row.id);
+}
+
+/** Returns the active items in position order. */
+export function getActiveItems(store: Store, listId: string): Item[] {
+  const time = store.getTime();
+  const rows = selectActiveItems(store.database).all({ listId, time });
+  return rows.map((row) => applyReactivation(toItem(row), time));
+}
+
+/** Returns the done items in position order. */
+export function getDoneItems(store: Store, listId: string): Item[] {
+  return getItems(store, listId).filter((item) => item.doneAt !== null);
+}
+
+/** Returns the recurring items by their reactivation time, then the others, latest first. */
+export function getDoneItemIds(store: Store, listId: string): string[] {
+  const rows = selectDoneItemIds(store.database).all({ listId, time: store.getTime() });
+  return rows.map((row) => row.id);
+}
+
+/** Returns whether the list has a done item that does not recur. */
+export function hasClearableItems(store: Store, listId: string): boolean {
+  return selectClearableItem(store.database).get({ listId }) !== undefined;
 }
 
 /** Counts the items that are active at `time`, including those that are reactivated by then. */

@@ -21,6 +21,8 @@ export interface ItemFields {
   doneAt: string | null;
 }
 
+export type NewItem = Pick<ItemFields, 'title' | 'recurrence'>;
+
 /** Returns the item as it is at `time`: active again once `reactivateAt` has passed. */
 export function applyReactivation(item: Item, time: number): Item {
   const isDue = item.reactivateAt !== null && item.reactivateAt <= time;

@@ -1,3 +1,6 @@
+import { MAX_RECURRENCE_VALUE } from './limits';
+import { toAsciiDigits } from './text';
+
 export const RECURRENCE_UNITS = ['hours', 'days', 'weeks'] as const;
 
 export type RecurrenceUnit = (typeof RECURRENCE_UNITS)[number];
@@ -27,4 +30,11 @@ export function getReactivationTime(
 /** Joins the two columns that SQLite and the API use for a recurrence. */
 export function toRecurrence(value: number | null, unit: RecurrenceUnit | null): Recurrence | null {
   return value === null || unit === null ? null : { value, unit };
+}
+
+/** Returns null unless `text` is an integer from 1 to `MAX_RECURRENCE_VALUE`. */
+export function parseRecurrenceValue(text: string): number | null {
+  const digits = toAsciiDigits(text.trim());
+  const value = Number(digits);
+  return /^\d+$/.test(digits) && value >= 1 && value <= MAX_RECURRENCE_VALUE ? value : null;
 }

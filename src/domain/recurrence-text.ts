@@ -16,13 +16,3 @@ export function formatRecurrence(recurrence: Recurrence): string {
   const { value, unit } = recurrence;
   return `Every ${value === 1 ? SINGULAR_UNITS[unit] : formatInterval(recurrence)}`;
 }
-
-/** Returns "25 min", "3 h" or "2 d". Minutes round up, so the result is never zero. */
-export function formatCountdown(remainingMs: number): string {
-  const minutes = Math.max(1, Math.ceil(remainingMs / 60_000));
-  if (minutes < 60) {
-    return `${minutes} min`;
-  }
-  const hours = Math.round(minutes / 60);
-  return hours < 24 ? `${hours} h` : `${Math.round(minutes / (24 * 60))} d`;
-}

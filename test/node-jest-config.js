@@ -5,7 +5,7 @@ module.exports = function createNodeJestConfig(directory) {
     roots: [directory],
     testEnvironment: 'node',
     testMatch: ['**/*.spec.ts'],
-    transformIgnorePatterns: ['/node_modules/(?!(nanoid|expo))'],
+    transformIgnorePatterns: ['/node_modules/(?!(nanoid|postgres|expo))'],
     testTimeout: 120_000,
   };
 };

@@ -7,16 +7,10 @@ import {
   insertTemplate,
 } from '../../test/template-factories';
 import { getActiveItemCount, getItems } from './item-queries';
-import { addItems, completeItem } from './items';
+import { addItems, completeItem, deleteItems } from './items';
 import { getList } from './lists';
 import { getTemplateIdsByLastUse, getTemplateIdsByName } from './template-summaries';
-import {
-  createListFromTemplate,
-  deleteTemplate,
-  getTemplate,
-  importTemplate,
-  undoImport,
-} from './templates';
+import { createListFromTemplate, deleteTemplate, getTemplate, importTemplate } from './templates';
 
 let clock;
 let store;
@@ -93,7 +87,7 @@ describe('importing a template', () => {
     const itemIds = importTemplate(store, listId, insertTemplate(store, 'Travel', ['Passport']));
     addItems(store, listId, [{ title: 'Hat', recurrence: null }]);
 
-    undoImport(store, itemIds);
+    deleteItems(store, itemIds);
 
     expect(getListTitles(store, listId)).toEqual(['Passport', 'Hat']);
   });

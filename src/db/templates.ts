@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
+import type { NewItem } from '../domain/item';
 import { LimitError, MAX_TEMPLATE_COUNT, MAX_TEMPLATE_ITEM_COUNT } from '../domain/limits';
 import type { ListFields } from '../domain/list';
 import {
@@ -8,12 +9,11 @@ import {
   type TemplateFields,
   type TemplateHeader,
   type TemplateItem,
-  type TemplateItemFields,
 } from '../domain/template';
 import { toSearchKey } from '../domain/text';
 import { defineStatement } from './database';
 import { getItems } from './item-queries';
-import { addItems, deleteItem } from './items';
+import { addItems } from './items';
 import { createList } from './lists';
 import { recordChange } from './outbox';
 import { templates } from './schema';
@@ -60,9 +60,7 @@ export function findTemplateByName(store: Store, name: string): Template | undef
 
 /** Returns the new template's id. */
 export function createTemplate(store: Store, fields: TemplateFields): string {
-  if (getTemplateHeaders(store).length >= MAX_TEMPLATE_COUNT) {
-    throw new LimitError(`You can have ${MAX_TEMPLATE_COUNT} templates. Delete one first.`);
-  }
+  assertTemplateCountBelowLimit(store);
   assertTemplateCapacity(fields.items.length);
   const templateId = store.createId();
   recordUpsert(store, templateId, fields);
@@ -70,7 +68,7 @@ export function createTemplate(store: Store, fields: TemplateFields): string {
 }
 
 /** Gives the items new ids, so that no two templates share one. Returns the new template's id. */
-export function copyToTemplate(store: Store, name: string, items: TemplateItemFields[]): string {
+export function copyToTemplate(store: Store, name: string, items: NewItem[]): string {
   return createTemplate(store, { name, items: createTemplateItems(store, items) });
 }
 
@@ -147,10 +145,6 @@ export function importTemplate(
   });
 }
 
-export function undoImport(store: Store, itemIds: string[]): void {
-  store.write(() => itemIds.forEach((itemId) => deleteItem(store, itemId)));
-}
-
 /** Returns the new list's id. The list is empty if the template no longer exists. */
 export function createListFromTemplate(
   store: Store,
@@ -167,8 +161,14 @@ export function createListFromTemplate(
   });
 }
 
-export function createTemplateItems(store: Store, items: TemplateItemFields[]): TemplateItem[] {
+export function createTemplateItems(store: Store, items: NewItem[]): TemplateItem[] {
   return items.map(({ title, recurrence }) => ({ id: store.createId(), title, recurrence }));
+}
+
+export function assertTemplateCountBelowLimit(store: Store): void {
+  if (getTemplateHeaders(store).length >= MAX_TEMPLATE_COUNT) {
+    throw new LimitError(`You can have ${MAX_TEMPLATE_COUNT} templates. Delete one first.`);
+  }
 }
 
 export function assertTemplateCapacity(itemCount: number): void {

@@ -1,16 +1,11 @@
+import type { NewItem } from './item';
 import { MAX_TEMPLATE_NAME_LENGTH } from './limits';
-import type { Recurrence } from './recurrence';
 import { toSearchKey } from './text';
 
 const PREVIEW_TITLE_COUNT = 8;
 const COPY_NUMBER_SUFFIX = / \(\d{1,3}\)$/;
 
-export interface TemplateItemFields {
-  title: string;
-  recurrence: Recurrence | null;
-}
-
-export interface TemplateItem extends TemplateItemFields {
+export interface TemplateItem extends NewItem {
   id: string;
 }
 

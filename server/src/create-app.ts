@@ -1,0 +1,51 @@
+import { StandardSchemaValidationPipe } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { WsAdapter } from '@nestjs/platform-ws';
+import type { Logger } from 'pino';
+import { AppModule } from './app.module.js';
+import type { Config } from './config/config.js';
+import { MAX_BODY_BYTES } from './domain/limits.js';
+import { ApiErrorFilter } from './http/api-error.filter.js';
+import { ApiError } from './http/api-error.js';
+import { disableCaching, setSecurityHeaders } from './http/security-headers.js';
+import { createNestLogger, createRequestLogger } from './logging/logger.js';
+
+const SOCKET_CLOSE_TIMEOUT_MS = 2000;
+const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+export async function createApp(config: Config, logger: Logger): Promise<NestExpressApplication> {
+  // Nest would log a provider's failure with its stack. It is thrown to the caller instead.
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(config), {
+    logger: false,
+    abortOnError: false,
+    bodyParser: false,
+  });
+  app.useLogger(createNestLogger(logger));
+
+  app.set('trust proxy', config.TRUST_PROXY);
+  app.disable('etag');
+  app.use(createRequestLogger(logger), setSecurityHeaders, disableCaching);
+  if (config.CORS_ORIGINS.length > 0) {
+    app.enableCors({
+      origin: config.CORS_ORIGINS,
+      exposedHeaders: ['Retry-After'],
+      maxAge: CORS_PREFLIGHT_MAX_AGE_SECONDS,
+    });
+  }
+  app.useBodyParser('json', { limit: MAX_BODY_BYTES });
+
+  app.useGlobalPipes(
+    new StandardSchemaValidationPipe({
+      exceptionFactory: ([issue]) =>
+        new ApiError('invalid_request', {
+          message: `${issue?.path?.map(String).join('.') || 'input'}: ${issue?.message}`,
+        }),
+    }),
+  );
+  app.useGlobalFilters(new ApiErrorFilter());
+  app.useWebSocketAdapter(
+    new WsAdapter(app, { gracefulShutdown: true, gracePeriod: SOCKET_CLOSE_TIMEOUT_MS }),
+  );
+  return app;
+}

@@ -1,0 +1,24 @@
+import { outbox, syncState } from '../src/db/schema';
+import type { Store } from '../src/db/store';
+import type { RuntimeLoader } from '../src/platform/runtime-loader';
+import { applySeed } from './seed';
+import type { Seed } from './seed-types';
+
+declare global {
+  interface Window {
+    applySeed(seed: Seed): Promise<void>;
+    /** Whether the outbox is empty and a pull has succeeded. */
+    isSynced(): Promise<boolean>;
+  }
+}
+
+/** Gives browser tests and benchmarks a way to prepare and observe the local database. */
+export function exposeTestHooks(loadRuntime: RuntimeLoader): void {
+  window.applySeed = async (seed) => applySeed((await loadRuntime()).store, seed);
+  window.isSynced = async () => isSynced((await loadRuntime()).store);
+}
+
+function isSynced({ database }: Store): boolean {
+  const hasPendingChange = database.select().from(outbox).limit(1).all().length > 0;
+  return !hasPendingChange && Boolean(database.select().from(syncState).get()?.lastPulledAt);
+}

@@ -137,6 +137,10 @@ export function getItemCount(store: Store, listId: string): number {
   return selectItemCount(store.database).get({ listId })?.itemCount ?? 0;
 }
 
+export function getDoneItemCount(store: Store, listId: string): number {
+  return getItemCount(store, listId) - getActiveItemCount(store, listId);
+}
+
 /** Returns 0 for an empty list. */
 export function getLastPosition(store: Store, listId: string): number {
   return selectLastPosition(store.database).get({ listId })?.position ?? 0;

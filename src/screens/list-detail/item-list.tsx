@@ -1,0 +1,99 @@
+import { useCallback, useImperativeHandle, useMemo, useState, type Ref } from 'react';
+import { StyleSheet, View, type ListRenderItem } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { useBottomPadding } from '../../components/screen';
+import { size } from '../../theme/metrics';
+import { DoneHeader } from './done-header';
+import { DraggableItemRow } from './item-row';
+import { AllDoneState, NoItemsState } from './list-states';
+import { RowLayouts } from './row-layouts';
+import { useFrozenValue } from './use-frozen-value';
+import { useRowActions } from './use-row-actions';
+import { useRowDrag } from './use-row-drag';
+import { DONE_HEADER_ID, useRowIds } from './use-row-ids';
+import { useScrollToRow } from './use-scroll-to-row';
+
+/** In viewport heights. A dragged row must stay inside the window while the list auto-scrolls. */
+const WINDOW_SIZE = { idle: 3, dragging: 101 };
+
+export interface ItemListHandle {
+  scrollToItem(itemId: string): void;
+}
+
+interface ItemListProps {
+  listId: string;
+  ref: Ref<ItemListHandle>;
+}
+
+/** The active items, the Done header and the done items, in one virtualized list. */
+export function ItemList({ listId, ref }: ItemListProps) {
+  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
+  const [rowIds, freezeControls] = useFrozenValue(useRowIds(listId, isDoneExpanded));
+  const [layouts] = useState(() => new RowLayouts());
+  const actions = useRowActions(listId, freezeControls);
+  const { isDragging, dragProps } = useRowDrag(listId, rowIds, freezeControls);
+  const { listRef, scrollToRow, scrollToTarget } = useScrollToRow(rowIds);
+  const { listStyle, contentStyle } = useListStyles();
+
+  useImperativeHandle(ref, () => ({
+    scrollToItem(itemId) {
+      freezeControls.unfreeze();
+      scrollToRow(itemId);
+    },
+  }));
+
+  const renderRow = useCallback<ListRenderItem<string>>(
+    ({ item: rowId, index }) => (
+      <View onLayout={(event) => layouts.setHeight(rowId, event.nativeEvent.layout.height)}>
+        {rowId === DONE_HEADER_ID ? (
+          <>
+            {index === 0 && <AllDoneState listId={listId} />}
+            <DoneHeader listId={listId} isExpanded={isDoneExpanded} onToggle={setIsDoneExpanded} />
+          </>
+        ) : (
+          <DraggableItemRow itemId={rowId} actions={actions} />
+        )}
+      </View>
+    ),
+    [listId, isDoneExpanded, layouts, actions],
+  );
+
+  return (
+    <ReorderableList
+      ref={listRef}
+      data={rowIds}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      getItemLayout={layouts.getItemLayout}
+      ListEmptyComponent={rowIds.length === 0 ? <NoItemsState listId={listId} /> : null}
+      initialNumToRender={12}
+      windowSize={isDragging ? WINDOW_SIZE.dragging : WINDOW_SIZE.idle}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={scrollToTarget}
+      style={listStyle}
+      contentContainerStyle={contentStyle}
+      {...dragProps}
+    />
+  );
+}
+
+function getRowKey(rowId: string): string {
+  return rowId;
+}
+
+/** The list ends above the keyboard, and its last row scrolls clear of a toast and the home bar. */
+function useListStyles() {
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const paddingBottom = useBottomPadding() + size.button;
+  return useMemo(
+    () => ({
+      listStyle: { marginBottom: keyboardHeight },
+      contentStyle: [styles.content, { paddingBottom }],
+    }),
+    [keyboardHeight, paddingBottom],
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,32 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** The time in which rows near the target are measured, and the scroll position is corrected. */
+const SETTLE_DURATION_MS = 600;
+/** A longer jump is not animated, because the list would render the rows that it passes. */
+const MAX_ANIMATED_INDEX = 30;
+
+/** Scrolls to a row as soon as it is among `rowIds`. */
+export function useScrollToRow(rowIds: string[]) {
+  const listRef = useRef<FlatList<string>>(null);
+  const [target, setTarget] = useState<{ rowId: string } | null>(null);
+  const isMotionReduced = useReducedMotion();
+  const index = target ? rowIds.indexOf(target.rowId) : -1;
+
+  const scrollToTarget = useCallback(() => {
+    if (index !== -1) {
+      const animated = !isMotionReduced && index <= MAX_ANIMATED_INDEX;
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.8, animated });
+    }
+  }, [index, isMotionReduced]);
+
+  useEffect(scrollToTarget, [scrollToTarget]);
+
+  useEffect(() => {
+    const timer = target ? setTimeout(() => setTarget(null), SETTLE_DURATION_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [target]);
+
+  return { listRef, scrollToRow: (rowId: string) => setTarget({ rowId }), scrollToTarget };
+}

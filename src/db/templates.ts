@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { getChangedFields } from '../domain/changed-fields';
 import type { NewItem } from '../domain/item';
 import { LimitError, MAX_TEMPLATE_COUNT, MAX_TEMPLATE_ITEM_COUNT } from '../domain/limits';
 import type { ListFields } from '../domain/list';
@@ -87,6 +88,23 @@ export function updateTemplate(
       recordUpsert(store, templateId, { items });
     }
   });
+}
+
+/**
+ * Writes only the fields that differ from `original`, so that another device's edit of the other
+ * field survives. A template that is new, or was deleted meanwhile, is created.
+ */
+export function saveTemplateEdits(
+  store: Store,
+  templateId: string | undefined,
+  original: TemplateFields,
+  edited: TemplateFields,
+): void {
+  if (templateId !== undefined && getTemplate(store, templateId)) {
+    updateTemplate(store, templateId, getChangedFields(original, edited));
+  } else {
+    copyToTemplate(store, edited.name, edited.items);
+  }
 }
 
 export function deleteTemplate(store: Store, templateId: string): void {

@@ -1,0 +1,95 @@
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, type FlatList, type ListRenderItemInfo } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { useBottomPadding } from '../../components/screen';
+import type { TemplateItem } from '../../domain/template';
+import { spacing } from '../../theme/metrics';
+import { LineRow } from './line-row';
+import { LineSheet } from './line-sheet';
+import type { DraftActions } from './use-draft-items';
+import { useLineActions } from './use-line-actions';
+
+/** In points. A vertical threshold leaves the horizontal back gesture to the navigator. */
+const DRAG_ACTIVATION_DISTANCE = 4;
+
+interface LineListProps {
+  items: TemplateItem[];
+  draft: DraftActions;
+  /** Whenever this changes to an id, the list scrolls to its end, where that item is. */
+  appendedId: string | null;
+}
+
+export const LineList = memo(function LineList({ items, draft, appendedId }: LineListProps) {
+  const paddingBottom = useBottomPadding();
+  const lineActions = useLineActions(draft);
+  const [editedId, setEditedId] = useState<string | null>(null);
+  const [panGesture] = useState(() =>
+    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
+  );
+  const scrollProps = useScrollToEnd(appendedId);
+
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<TemplateItem>) => (
+      <LineRow item={item} onEdit={setEditedId} {...lineActions} />
+    ),
+    [lineActions],
+  );
+
+  const editedIndex = items.findIndex((item) => item.id === editedId);
+  const editedItem = items[editedIndex];
+  return (
+    <>
+      <ReorderableList
+        {...scrollProps}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderItem}
+        onReorder={({ from, to }) => draft.moveItem(from, to)}
+        panGesture={panGesture}
+        initialNumToRender={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
+      {editedItem && (
+        <LineSheet
+          item={editedItem}
+          index={editedIndex}
+          itemCount={items.length}
+          onChange={draft.replaceItem}
+          onMove={lineActions.moveLine}
+          onDismiss={() => setEditedId(null)}
+        />
+      )}
+    </>
+  );
+});
+
+function getKey(item: TemplateItem): string {
+  return item.id;
+}
+
+/** A virtualized list grows as its rows are measured, so reaching the end can take several steps. */
+function useScrollToEnd(appendedId: string | null) {
+  const listRef = useRef<FlatList<TemplateItem>>(null);
+  const isScrollPending = useRef(false);
+  useEffect(() => {
+    isScrollPending.current = appendedId !== null;
+  }, [appendedId]);
+  return {
+    ref: listRef,
+    onContentSizeChange(_width: number, height: number) {
+      if (isScrollPending.current) {
+        listRef.current?.scrollToOffset({ offset: height, animated: false });
+      }
+    },
+    onEndReached() {
+      isScrollPending.current = false;
+    },
+    onEndReachedThreshold: 0.01,
+  };
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.margin } });

@@ -80,7 +80,7 @@ function upsertItem(
   }
 }
 
-function upsertTemplate(store: Store, id: string, payload: Partial<TemplateFields>): void {
+export function upsertTemplate(store: Store, id: string, payload: Partial<TemplateFields>): void {
   if (isTemplateCreate(payload)) {
     store.database
       .insert(templates)

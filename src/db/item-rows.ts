@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Item } from '../domain/item';
 import { toRecurrence } from '../domain/recurrence';
+import { toSearchKey } from '../domain/text';
 import { defineStatement } from './database';
 import { items } from './schema';
 import type { Store } from './store';
@@ -22,6 +23,7 @@ const upsertItem = defineStatement((database) =>
       id: sql.placeholder('id'),
       listId: sql.placeholder('listId'),
       title: sql.placeholder('title'),
+      searchKey: sql.placeholder('searchKey'),
       note: sql.placeholder('note'),
       position: sql.placeholder('position'),
       recurrenceValue: sql.placeholder('recurrenceValue'),
@@ -33,6 +35,7 @@ const upsertItem = defineStatement((database) =>
       target: items.id,
       set: {
         title: sql`excluded.title`,
+        searchKey: sql`excluded.search_key`,
         note: sql`excluded.note`,
         position: sql`excluded.position`,
         recurrenceValue: sql`excluded.recurrence_value`,
@@ -53,8 +56,9 @@ const deleteItem = defineStatement((database) =>
 );
 
 export function toItem(row: typeof items.$inferSelect): Item {
-  const { recurrenceValue, recurrenceUnit, ...fields } = row;
-  return { ...fields, recurrence: toRecurrence(recurrenceValue, recurrenceUnit) };
+  const { id, listId, title, note, position, doneAt, reactivateAt } = row;
+  const recurrence = toRecurrence(row.recurrenceValue, row.recurrenceUnit);
+  return { id, listId, title, note, position, recurrence, doneAt, reactivateAt };
 }
 
 /** Returns the item as stored, without the reactivation rule. */
@@ -66,6 +70,7 @@ export function readItemRow(store: Store, itemId: string): Item | undefined {
 export function writeItemRow(store: Store, item: Item): void {
   upsertItem(store.database).run({
     ...item,
+    searchKey: toSearchKey(item.title),
     recurrenceValue: item.recurrence?.value ?? null,
     recurrenceUnit: item.recurrence?.unit ?? null,
   });

@@ -5,6 +5,7 @@ import { applyChange } from './apply-change';
 import { defineStatement } from './database';
 import { outbox } from './schema';
 import type { Store } from './store';
+import { getOutboxTopic } from './topics';
 
 const insertEntry = defineStatement((database) =>
   database
@@ -31,6 +32,13 @@ export function recordChange(
   store.write(() => {
     applyChange(store, change);
     insertEntry(store.database).run({ listId, change });
-    store.markChanged('outbox');
+    markOutboxChanged(store, listId);
   });
+}
+
+export function markOutboxChanged(store: Store, listId: string | null): void {
+  store.markChanged('outbox');
+  if (listId !== null) {
+    store.markChanged(getOutboxTopic(listId));
+  }
 }

@@ -2,7 +2,9 @@ import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm
 
 import type { Change } from '../domain/change';
 import { LIST_COLORS } from '../domain/list';
+import type { Notice } from '../domain/notice';
 import { RECURRENCE_UNITS } from '../domain/recurrence';
+import { SYNC_ERRORS } from '../domain/sync-error';
 import type { TemplateItem } from '../domain/template';
 
 // Integer times are milliseconds since the Unix epoch. A deleted record has no row: the outbox
@@ -30,6 +32,8 @@ export const items = sqliteTable(
     id: text('id').primaryKey(),
     listId: createListIdColumn(),
     title: text('title').notNull(),
+    /** The title without case and accents. */
+    searchKey: text('search_key').notNull(),
     note: text('note').notNull(),
     position: real('position').notNull(),
     recurrenceValue: integer('recurrence_value'),
@@ -41,6 +45,7 @@ export const items = sqliteTable(
     index('items_position').on(table.listId, table.position),
     index('items_done_at').on(table.listId, table.doneAt, table.position, table.id),
     index('items_reactivate_at').on(table.listId, table.reactivateAt),
+    index('items_search_key').on(table.listId, table.searchKey),
   ],
 );
 
@@ -68,8 +73,9 @@ export const inviteCodes = sqliteTable('invite_codes', {
 export const templates = sqliteTable('templates', {
   id: text('id').primaryKey(),
   name: text('name').notNull(),
-  items: text('items', { mode: 'json' }).$type<TemplateItem[]>().notNull(),
   lastUsedAt: integer('last_used_at'),
+  // Last, because SQLite reads through a long value to reach the columns after it.
+  items: text('items', { mode: 'json' }).$type<TemplateItem[]>().notNull(),
 });
 
 /** Reminder schedules, which stay on this device. `weekdays` are ISO weekdays, Monday being 1. */
@@ -93,6 +99,15 @@ export const outbox = sqliteTable(
   (table) => [index('outbox_list_id').on(table.listId)],
 );
 
+/** The notices that the user has not seen yet, at most one per record. */
+export const notices = sqliteTable('notices', {
+  sequence: integer('sequence').primaryKey({ autoIncrement: true }),
+  recordId: text('record_id').notNull().unique(),
+  /** Set for an item's notice, which is obsolete once its list is removed. */
+  listId: text('list_id').references(() => lists.id, { onDelete: 'cascade' }),
+  notice: text('notice', { mode: 'json' }).$type<Notice>().notNull(),
+});
+
 /** The primary key of the only row in `profile` and in `syncState`. */
 export const SINGLE_ROW_ID = 1;
 
@@ -111,5 +126,11 @@ export const syncState = sqliteTable('sync_state', {
   lastPulledAt: text('last_pulled_at'),
   /** The end of the last successful cycle, by the device's clock. */
   lastSyncedAt: integer('last_synced_at'),
-  lastError: text('last_error'),
+  lastError: text('last_error', { enum: SYNC_ERRORS }),
+  /** True while the device has no valid tokens for `profile.userId`. */
+  needsReconnect: integer('needs_reconnect', { mode: 'boolean' }).notNull().default(false),
+  /** A request to leave this list was sent since the last pull; its response may be lost. */
+  leavingListId: text('leaving_list_id'),
+  /** A request to delete the account was sent since the last pull; its response may be lost. */
+  isDeletingAccount: integer('is_deleting_account', { mode: 'boolean' }).notNull().default(false),
 });

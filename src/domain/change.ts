@@ -17,6 +17,33 @@ export type Operation = { entityId: string } & (
 /** An outbox entry in the form that `POST /sync/push` takes. `createdAt` is an ISO time. */
 export type Change = Operation & { id: string; createdAt: string };
 
+export const CHANGE_STATUSES = ['ok', 'conflict', 'forbidden'] as const;
+
+export interface ChangeResult {
+  id: string;
+  status: (typeof CHANGE_STATUSES)[number];
+}
+
+export function isCreate(change: Change): boolean {
+  if (change.op === 'delete') {
+    return false;
+  }
+  switch (change.entity) {
+    case 'list':
+      return isListCreate(change.payload);
+    case 'item':
+      return isItemCreate(change.payload);
+    case 'template':
+      return isTemplateCreate(change.payload);
+    case 'user':
+      return false;
+  }
+}
+
+export function hasTypedText({ payload }: Change): boolean {
+  return ['title', 'note', 'name', 'items'].some((field) => field in payload);
+}
+
 export function isListCreate(payload: Partial<ListCreatePayload>): payload is ListCreatePayload {
   return payload.createdAt !== undefined;
 }

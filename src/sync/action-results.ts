@@ -8,9 +8,7 @@ export type ActionFailure =
   | { status: 'failed' };
 
 export type CreateInviteResult =
-  | { status: 'ok'; code: string; expiresAt: number }
-  | { status: 'forbidden' }
-  | ActionFailure;
+  { status: 'ok'; code: string; expiresAt: number } | { status: 'forbidden' } | ActionFailure;
 
 export type JoinListResult =
   | { status: 'ok'; listId: string }
@@ -24,10 +22,7 @@ export type JoinListResult =
 export type MembershipResult = { status: 'ok' } | { status: 'forbidden' } | ActionFailure;
 
 export type StartLinkResult =
-  | { status: 'ok' }
-  | { status: 'invalidEmail' }
-  | { status: 'mailUnavailable' }
-  | ActionFailure;
+  { status: 'ok' } | { status: 'invalidEmail' } | { status: 'mailUnavailable' } | ActionFailure;
 
 /**
  * - `linked`: the address now belongs to this device's account.

@@ -9,6 +9,7 @@ CREATE TABLE `items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`list_id` text NOT NULL,
 	`title` text NOT NULL,
+	`search_key` text NOT NULL,
 	`note` text NOT NULL,
 	`position` real NOT NULL,
 	`recurrence_value` integer,
@@ -21,6 +22,7 @@ CREATE TABLE `items` (
 CREATE INDEX `items_position` ON `items` (`list_id`,`position`);--> statement-breakpoint
 CREATE INDEX `items_done_at` ON `items` (`list_id`,`done_at`,`position`,`id`);--> statement-breakpoint
 CREATE INDEX `items_reactivate_at` ON `items` (`list_id`,`reactivate_at`);--> statement-breakpoint
+CREATE INDEX `items_search_key` ON `items` (`list_id`,`search_key`);--> statement-breakpoint
 CREATE TABLE `lists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -39,6 +41,15 @@ CREATE TABLE `members` (
 	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `notices` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`record_id` text NOT NULL,
+	`list_id` text,
+	`notice` text NOT NULL,
+	FOREIGN KEY (`list_id`) REFERENCES `lists`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notices_record_id_unique` ON `notices` (`record_id`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`list_id` text,
@@ -66,12 +77,15 @@ CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`last_pulled_at` text,
 	`last_synced_at` integer,
-	`last_error` text
+	`last_error` text,
+	`needs_reconnect` integer DEFAULT false NOT NULL,
+	`leaving_list_id` text,
+	`is_deleting_account` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
-	`items` text NOT NULL,
-	`last_used_at` integer
+	`last_used_at` integer,
+	`items` text NOT NULL
 );

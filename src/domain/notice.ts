@@ -1,0 +1,17 @@
+import type { Item } from './item';
+import type { TemplateFields } from './template';
+
+/**
+ * - `accessEnded`: the owner deleted the list or removed the user.
+ * - `deletedElsewhere`: the user deleted their own list on another device.
+ * - `refused`: the server never accepted the list.
+ */
+export type ListRemovalReason = 'accessEnded' | 'deletedElsewhere' | 'refused';
+
+/** Typed text that the server could not store. The notice holds what a restore needs. */
+export type LostTextNotice =
+  { kind: 'itemLost'; item: Item } | { kind: 'templateLost'; template: TemplateFields };
+
+/** Something that a sync took from the user, to be shown once. */
+export type Notice =
+  { kind: 'listRemoved'; listName: string; reason: ListRemovalReason } | LostTextNotice;

@@ -2,7 +2,7 @@
 process.env.TZ = 'Europe/London';
 
 const TRANSFORMED_PACKAGES =
-  '(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|standard-navigation|nanoid)';
+  '(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nanoid)';
 
 function createProject(displayName, platform, extension) {
   return {
@@ -13,7 +13,10 @@ function createProject(displayName, platform, extension) {
     testPathIgnorePatterns: ['/node_modules/', '/test/integration/', '/test/simulation/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/setup-mocks.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup-console.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup-console.js',
+      ...(extension === 'tsx' ? ['<rootDir>/test/setup-timers.js'] : []),
+    ],
     moduleNameMapper: {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',

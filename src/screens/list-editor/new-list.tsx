@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { TemplateChoice } from '../../components/templates/template-choice';
 import { tryWrite } from '../../components/try-write';
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { createList, getLists } from '../../db/lists';
@@ -48,6 +49,7 @@ export function NewList({ initialTemplateId }: { initialTemplateId: string | und
 
   return (
     <ListFormScreen title="New list" form={form} hasAutoFocus onSave={saveList}>
+      <TemplateChoice templateId={template?.id ?? null} onChange={chooseTemplate} />
       {discardDialog}
     </ListFormScreen>
   );

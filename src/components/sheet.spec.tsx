@@ -1,0 +1,96 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { renderComponent } from '../../test/render-component';
+import { getTheme } from '../theme/theme';
+import { AccentProvider } from '../theme/theme-provider';
+import { Button } from './button';
+import { ConfirmDialog } from './confirm-dialog';
+import { MenuRow, Sheet } from './sheet';
+
+function MenuExample({ isDeleting = false }) {
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <AccentProvider color="green">
+      <Button label="Open" onPress={() => setIsMenuVisible(true)} />
+      <Sheet isVisible={isMenuVisible} title="Travel" onDismiss={() => setIsMenuVisible(false)}>
+        <Button label="Import" />
+        <MenuRow title="Delete" onPress={() => setIsConfirming(true)} />
+      </Sheet>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isLoading={isDeleting}
+        title="Delete Travel?"
+        message="This is final."
+        confirmLabel="Confirm"
+        onConfirm={() => {}}
+        onDismiss={() => setIsConfirming(false)}
+      />
+    </AccentProvider>
+  );
+}
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+async function openSheet(props = {}) {
+  await renderComponent(<MenuExample {...props} />);
+  await pressButton('Open');
+}
+
+it('hides the screen behind an open sheet from screen readers', async () => {
+  await openSheet();
+
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+it('closes on a press on the backdrop', async () => {
+  await openSheet();
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('Travel')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
+});
+
+it('keeps the accent of the screen that opened it', async () => {
+  await openSheet();
+
+  expect(screen.getByRole('button', { name: 'Import' })).toHaveStyle({
+    backgroundColor: getTheme('light', 'green').colors.primary,
+  });
+});
+
+it('hides a sheet from screen readers while a dialog covers it', async () => {
+  await openSheet();
+
+  await pressButton('Delete');
+
+  expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
+});
+
+it('keeps a dialog open while its action is in progress', async () => {
+  await openSheet({ isDeleting: true });
+  await pressButton('Delete');
+
+  await pressButton('Dismiss');
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeBusy();
+});
+
+if (Platform.OS === 'android') {
+  it('closes only the topmost overlay on the back button', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openSheet();
+    await pressButton('Delete');
+
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+    await act(async () => expect(handleBackPress()).toBe(true));
+
+    expect(screen.queryByText('Delete Travel?')).toBeNull();
+    expect(screen.getByText('Travel')).toBeOnTheScreen();
+  });
+}

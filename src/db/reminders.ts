@@ -1,7 +1,6 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import { LimitError } from '../domain/limits';
-import type { ListColor } from '../domain/list';
 import { DEFAULT_REMINDER, type Reminder, type ReminderSchedule } from '../domain/reminder';
 import { defineStatement } from './database';
 import { items, lists, reminders } from './schema';
@@ -11,7 +10,6 @@ import { getListTopic } from './topics';
 export interface ListReminder extends ReminderSchedule {
   listId: string;
   listName: string;
-  listColor: ListColor | null;
 }
 
 const selectReminder = defineStatement((database) =>
@@ -27,7 +25,6 @@ const selectEnabledReminders = defineStatement((database) =>
     .select({
       listId: lists.id,
       listName: lists.name,
-      listColor: lists.color,
       weekdays: reminders.weekdays,
       time: reminders.time,
     })

@@ -3,8 +3,7 @@ import type { ReminderSchedule } from './reminder';
 // A `time` is local time as "HH:mm". `now` and the firing times are epoch milliseconds.
 
 export function parseTimeOfDay(time: string): { hour: number; minute: number } {
-  const [hour, minute] = time.split(':').map(Number);
-  return { hour, minute };
+  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
 }
 
 export function toTimeOfDay(hour: number, minute: number): string {
@@ -34,4 +33,10 @@ function getFiringTime(weekday: number, time: string, now: number, weekOffset: n
   const dayOffset = ((weekday - today.getDay() + 7) % 7) + 7 * weekOffset;
   const day = today.getDate() + dayOffset;
   return new Date(today.getFullYear(), today.getMonth(), day, hour, minute).getTime();
+}
+
+/** Returns `time` on a fixed day without a daylight-saving change, for formatting. */
+export function toEpochTime(time: string): number {
+  const { hour, minute } = parseTimeOfDay(time);
+  return new Date(2025, 0, 15, hour, minute).getTime();
 }

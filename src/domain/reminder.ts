@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { formatCount } from './format';
 
 /** `weekdays` are ascending ISO weekdays (Monday is 1), and `time` is local time as "HH:mm". */
@@ -24,18 +26,8 @@ export const DEFAULT_REMINDER: Reminder = {
   time: '08:00',
 };
 
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
-
 export function getWeekdayName(weekday: number): string {
-  return WEEKDAY_NAMES[weekday - 1];
+  return dayjs().day(weekday).format('dddd');
 }
 
 export function getShortWeekdayName(weekday: number): string {
@@ -58,7 +50,7 @@ export function formatWeekdays(weekdays: number[]): string {
     return preset.label;
   }
   const names = weekdays.map(getShortWeekdayName);
-  const isConsecutive = weekdays.every((weekday, index) => weekday === weekdays[0] + index);
+  const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) + 1 === weekdays.length;
   return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 

@@ -32,7 +32,7 @@ export function planNotifications(
   capacity: number,
 ): NotificationPlan {
   const firingsByList = reminders.map((reminder) => getFirings(reminder, now));
-  const nextFirings = firingsByList.map((firings) => firings[0]);
+  const nextFirings = firingsByList.flatMap((firings) => firings.slice(0, 1));
   const laterFirings = firingsByList.flatMap((firings) => firings.slice(1));
   const rankedFirings = [...sortByTime(nextFirings), ...sortByTime(laterFirings)];
   return {

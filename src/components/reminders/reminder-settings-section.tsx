@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+
+import { getEnabledReminders, type ListReminder } from '../../db/reminders';
+import { formatTime } from '../../domain/format-date';
+import { formatWeekdays } from '../../domain/reminder';
+import { toEpochTime } from '../../domain/reminder-time';
+import { useList } from '../../providers/use-list';
+import { useQuery } from '../../providers/use-query';
+import { AccentProvider } from '../../theme/theme-provider';
+import { Card, Divider } from '../card';
+import { Row } from '../row';
+import { SectionHeader } from '../section-header';
+import { Tile } from '../tile';
+import { ReminderStatusBanner } from './reminder-status-banner';
+
+/** Lists the enabled reminders of all lists. */
+export function ReminderSettingsSection() {
+  const reminders = useQuery('reminders', getEnabledReminders);
+  return (
+    <>
+      <SectionHeader title="Reminders" />
+      {reminders.length > 0 && <ReminderStatusBanner />}
+      <Card>
+        {reminders.length === 0 && (
+          <Row icon="bell-outline" title="No reminders" subtitle="Set one from a list’s menu" />
+        )}
+        {reminders.map((reminder, index) => (
+          <Fragment key={reminder.listId}>
+            {index > 0 && <Divider />}
+            <ReminderRow reminder={reminder} />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+function ReminderRow({ reminder: { listId, weekdays, time } }: { reminder: ListReminder }) {
+  const navigation = useNavigation();
+  const list = useList(listId);
+  if (!list) {
+    return null;
+  }
+  return (
+    <AccentProvider color={list.color}>
+      <Row
+        leading={<Tile name={list.name} size={36} />}
+        title={list.name}
+        subtitle={`${formatWeekdays(weekdays)} at ${formatTime(toEpochTime(time))}`}
+        hasChevron
+        onPress={() => navigation.navigate('Reminders', { listId })}
+      />
+    </AccentProvider>
+  );
+}

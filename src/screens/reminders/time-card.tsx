@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PressableCard } from '../../components/card';
+import { Text } from '../../components/text';
+import type { Store } from '../../db/store';
+import { formatDateTime, formatTime } from '../../domain/format-date';
+import type { ReminderSchedule } from '../../domain/reminder';
+import { getEarliestFiringTime, toEpochTime } from '../../domain/reminder-time';
+import { useRuntime } from '../../providers/runtime-context';
+import { useQuery } from '../../providers/use-query';
+import { useIsPermissionMissing } from '../../providers/use-reminders';
+import { spacing } from '../../theme/metrics';
+
+/** The time is large already, and beyond this scale "10:00 AM" is wider than a small screen. */
+const MAX_TIME_FONT_SCALE = 1.1;
+
+interface TimeCardProps {
+  schedule: ReminderSchedule;
+  onChange(time: string): void;
+}
+
+export function TimeCard({ schedule, onChange }: TimeCardProps) {
+  const { TimePicker } = useRuntime().services;
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const nextFiringLabel = useQuery('reminders', formatNextFiring, schedule);
+  const isPermissionMissing = useIsPermissionMissing();
+  const timeLabel = formatTime(toEpochTime(schedule.time));
+  const statusLabel = isPermissionMissing ? 'Paused while notifications are off' : nextFiringLabel;
+
+  return (
+    <>
+      <PressableCard
+        aria-label={`Time, ${timeLabel}, ${statusLabel}`}
+        onPress={() => setIsPickerVisible(true)}
+        style={styles.card}
+      >
+        <Text variant="secondary" color="onSurfaceVariant">
+          Time
+        </Text>
+        <Text variant="display" isCentered maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
+          {timeLabel}
+        </Text>
+        <Text
+          variant="detailMedium"
+          color={isPermissionMissing ? 'onSurfaceVariant' : 'primary'}
+          isCentered
+        >
+          {statusLabel}
+        </Text>
+      </PressableCard>
+      <TimePicker
+        isVisible={isPickerVisible}
+        time={schedule.time}
+        onChange={onChange}
+        onDismiss={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}
+
+function formatNextFiring(store: Store, schedule: ReminderSchedule): string {
+  const now = store.getTime();
+  return `Next: ${formatDateTime(getEarliestFiringTime(schedule, now), now)}`;
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingHorizontal: spacing.controlGap, paddingVertical: 22 },
+});

@@ -8,6 +8,7 @@ import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { FLOATING_BUTTON_INSET } from '../components/floating-button';
 import { OverlayHost } from '../components/overlay-host';
+import { NotificationTapHandler } from '../components/reminders/notification-tap-handler';
 import { ToastHost } from '../components/toast-host';
 import { useListIds } from '../providers/use-list-ids';
 import { size } from '../theme/metrics';
@@ -33,6 +34,7 @@ export function AppNavigator({ onReady }: { onReady(): void }) {
         <StackNavigator />
       </OverlayHost>
       <RouteToastHost navigation={navigation} />
+      <NotificationTapHandler />
     </NavigationContainer>
   );
 }

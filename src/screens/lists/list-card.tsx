@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PressableCard } from '../../components/card';
 import { Chip } from '../../components/chip';
+import { ReminderChip } from '../../components/reminders/reminder-chip';
 import { Text } from '../../components/text';
 import { Tile } from '../../components/tile';
 import { getListSummary, type ListSummary } from '../../db/list-summary';
@@ -39,6 +40,7 @@ export const ListCard = memo(function ListCard({ listId }: { listId: string }) {
             {list.memberCount > 1 && (
               <Chip tone="accent" icon="account-multiple" label={`Shared · ${list.memberCount}`} />
             )}
+            <ReminderChip listId={listId} />
             {list.reactivationDelayMs !== null && (
               <Chip
                 icon="repeat"

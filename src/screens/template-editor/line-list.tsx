@@ -1,18 +1,16 @@
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type FlatList, type ListRenderItemInfo } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { useBottomPadding } from '../../components/screen';
 import type { TemplateItem } from '../../domain/template';
-import { spacing } from '../../theme/metrics';
+import { size, spacing } from '../../theme/metrics';
 import { LineRow } from './line-row';
 import { LineSheet } from './line-sheet';
 import type { DraftActions } from './use-draft-items';
 import { useLineActions } from './use-line-actions';
-
-/** In points. A vertical threshold leaves the horizontal back gesture to the navigator. */
-const DRAG_ACTIVATION_DISTANCE = 4;
+import { useLineDrag } from './use-line-drag';
 
 interface LineListProps {
   items: TemplateItem[];
@@ -22,12 +20,12 @@ interface LineListProps {
 }
 
 export const LineList = memo(function LineList({ items, draft, appendedId }: LineListProps) {
-  const paddingBottom = useBottomPadding();
+  // The last row scrolls clear of a toast.
+  const paddingBottom = useBottomPadding() + size.button;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const lineActions = useLineActions(draft);
   const [editedId, setEditedId] = useState<string | null>(null);
-  const [panGesture] = useState(() =>
-    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
-  );
+  const dragProps = useLineDrag(draft);
   const scrollProps = useScrollToEnd(appendedId);
 
   const renderItem = useCallback(
@@ -43,14 +41,13 @@ export const LineList = memo(function LineList({ items, draft, appendedId }: Lin
     <>
       <ReorderableList
         {...scrollProps}
+        {...dragProps}
         data={items}
         keyExtractor={getKey}
         renderItem={renderItem}
-        onReorder={({ from, to }) => draft.moveItem(from, to)}
-        panGesture={panGesture}
         initialNumToRender={12}
-        windowSize={5}
         keyboardShouldPersistTaps="handled"
+        style={{ marginBottom: keyboardHeight }}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       />
       {editedItem && (

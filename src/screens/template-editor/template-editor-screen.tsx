@@ -3,7 +3,6 @@ import { deepEqual } from 'fast-equals';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { Banner } from '../../components/banner';
@@ -126,13 +125,11 @@ export function TemplateEditorScreen({ navigation, route }: ScreenProps<'Templat
           onChangeText={(text) => setHasCaptureText(text.trim() !== '')}
         />
       </View>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.lines}>
-        {items.length === 0 ? (
-          <NoLines hasError={formState.isSubmitted} />
-        ) : (
-          <LineList items={items} draft={draft} appendedId={appendedId} />
-        )}
-      </KeyboardAvoidingView>
+      {items.length === 0 ? (
+        <NoLines hasError={formState.isSubmitted} />
+      ) : (
+        <LineList items={items} draft={draft} appendedId={appendedId} />
+      )}
       {discardDialog}
     </Screen>
   );
@@ -153,5 +150,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.margin,
     paddingBottom: spacing.cardGap,
   },
-  lines: { flex: 1 },
 });

@@ -31,7 +31,7 @@ export function NotificationTapHandler() {
 
 /** Returns to the list if it is in the stack. Otherwise pushes it, which keeps an open form's edits. */
 function openList(navigation: Navigation, listId: string): void {
-  const { routes } = navigation.getRootState();
+  const routes = navigation.getRootState()?.routes ?? [];
   const routeIndex = routes.findIndex(
     ({ name, params }) => name === 'ListDetail' && (params as { listId: string }).listId === listId,
   );

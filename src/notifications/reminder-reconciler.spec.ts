@@ -89,7 +89,8 @@ describe('with ten lists on seven days on iOS', () => {
     await reconcile();
   });
 
-  const countScheduledOn = (day) => notifier.scheduled.filter(({ weekday }) => weekday === day).length;
+  const countScheduledOn = (day) =>
+    notifier.scheduled.filter(({ weekday }) => weekday === day).length;
 
   it('schedules the soonest, and some for every list', () => {
     expect(ALL_WEEKDAYS.map(countScheduledOn)).toEqual([4, 10, 10, 10, 10, 10, 10]);
@@ -133,7 +134,10 @@ describe('permission', () => {
 
     await device.runtime.reminders.requestPermission();
 
-    expect(getStatus()).toMatchObject({ permission: 'undetermined', isRequestingPermission: false });
+    expect(getStatus()).toMatchObject({
+      permission: 'undetermined',
+      isRequestingPermission: false,
+    });
   });
 });
 

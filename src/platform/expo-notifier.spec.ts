@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { createExpoNotifier } from './expo-notifier';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 jest.mock('expo-localization');
 jest.mock('expo-intent-launcher');

@@ -23,9 +23,8 @@ export interface TitleMatches {
   suggestions: Suggestion[];
 }
 
-const titleKey = sql<string>`lower(${items.title})`;
-const candidateColumns = { id: items.id, title: items.title, searchKey: titleKey };
-const hasSearchKey = eq(titleKey, sql.placeholder('searchKey'));
+const candidateColumns = { id: items.id, title: items.title, searchKey: items.searchKey };
+const hasSearchKey = eq(items.searchKey, sql.placeholder('searchKey'));
 
 const selectActiveMatch = defineStatement((database) =>
   database
@@ -51,7 +50,7 @@ const selectPartialDoneMatches = defineStatement((database) =>
   database
     .select(candidateColumns)
     .from(items)
-    .where(and(isDoneInList, sql`instr(' ' || ${titleKey}, ${sql.placeholder('part')})`))
+    .where(and(isDoneInList, sql`instr(' ' || ${items.searchKey}, ${sql.placeholder('part')})`))
     .orderBy(desc(items.doneAt))
     .limit(MAX_CANDIDATE_COUNT)
     .prepare(),

@@ -1,6 +1,7 @@
 // Control characters other than tab and line breaks, and unpaired surrogates: PostgreSQL cannot
 // store some of them, and none is visible.
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/gu;
+const TERMINAL_COLOR_CODES = /\u001b\[[\d;]*m/g;
 const ZERO_WIDTH_SPACES = /[\u00ad\u200b\u2060\ufeff]/g;
 const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 // White space, joiners, direction marks and filler characters.
@@ -19,6 +20,7 @@ export function splitLines(text: string): string[] {
 /** Cleans text that may span lines, such as a note. */
 export function normalizeText(text: string): string {
   return text
+    .replace(TERMINAL_COLOR_CODES, '')
     .replace(UNSTORABLE_CHARACTERS, '')
     .replace(ZERO_WIDTH_SPACES, '')
     .replace(LINE_BREAKS, '\n')

@@ -22,6 +22,7 @@ const MAX_INPUT_HEIGHT = 112;
 export interface CaptureFieldHandle {
   /** Submits the typed text, as Return does. Returns whether the field is empty afterwards. */
   submit(): boolean;
+  focus(): void;
 }
 
 interface CaptureFieldProps extends CaptureHandlers {
@@ -45,7 +46,10 @@ export function CaptureField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const capture = useCaptureText(handlers);
-  useImperativeHandle(ref, () => ({ submit: () => capture.submit() }));
+  useImperativeHandle(ref, () => ({
+    submit: () => capture.submit(),
+    focus: () => inputRef.current?.focus(),
+  }));
 
   const { items, overlongLines } = parseCapture(capture.text, capture.isLiteral);
   const typedItem = items.length === 1 ? items[0] : undefined;

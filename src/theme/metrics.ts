@@ -21,7 +21,7 @@ export const size = {
   row: 54,
   floatingButton: 56,
   header: 64,
-  tabBar: 68,
+  tabBar: 62,
 } as const;
 
 export const opacity = { pressed: 0.65, disabled: 0.45 } as const;

@@ -8,10 +8,19 @@ import type { TemplateFields } from './template';
  */
 export type ListRemovalReason = 'accessEnded' | 'deletedElsewhere' | 'refused';
 
-/** Typed text that the server could not store. The notice holds what a restore needs. */
-export type LostTextNotice =
-  { kind: 'itemLost'; item: Item } | { kind: 'templateLost'; template: TemplateFields };
+export interface ListRemovalNotice {
+  kind: 'listRemoved';
+  listName: string;
+  reason: ListRemovalReason;
+}
+
+/**
+ * Typed text that the server could not store, with what a restore needs. `wasDeleted` is false for
+ * a new record that exceeded a limit.
+ */
+export type LostTextNotice = { wasDeleted: boolean } & (
+  { kind: 'itemLost'; item: Item } | { kind: 'templateLost'; template: TemplateFields }
+);
 
 /** Something that a sync took from the user, to be shown once. */
-export type Notice =
-  { kind: 'listRemoved'; listName: string; reason: ListRemovalReason } | LostTextNotice;
+export type Notice = ListRemovalNotice | LostTextNotice;

@@ -1,24 +1,30 @@
 import { eq, inArray } from 'drizzle-orm';
 
-import { hasTypedText, type Change } from '../../domain/change';
-import type { Notice } from '../../domain/notice';
+import { hasTypedText, isCreate, type Change } from '../../domain/change';
+import type { ListRemovalNotice, LostTextNotice, Notice } from '../../domain/notice';
 import { readItemRow } from '../item-rows';
 import { notices, templates } from '../schema';
 import type { Store } from '../store';
 
-export interface NoticeEntry {
-  sequence: number;
-  notice: Notice;
+export type Stored<Kind extends Notice> = Kind & { sequence: number };
+
+function getNotices(store: Store): Stored<Notice>[] {
+  const rows = store.database.select().from(notices).orderBy(notices.sequence).all();
+  return rows.map(({ sequence, notice }) => ({ ...notice, sequence }));
 }
 
-/** Returns the unseen notices, oldest first. Topic: `notices`. */
-export function getNotices(store: Store): NoticeEntry[] {
-  const columns = { sequence: notices.sequence, notice: notices.notice };
-  return store.database.select(columns).from(notices).orderBy(notices.sequence).all();
+/** Topic: `notices`. */
+export function getListRemovals(store: Store): Stored<ListRemovalNotice>[] {
+  return getNotices(store).filter((notice) => notice.kind === 'listRemoved');
 }
 
-export function deleteNotices(store: Store, entries: NoticeEntry[]): void {
-  const sequences = entries.map((entry) => entry.sequence);
+/** Topic: `notices`. */
+export function getLostTexts(store: Store): Stored<LostTextNotice>[] {
+  return getNotices(store).filter((notice) => notice.kind !== 'listRemoved');
+}
+
+export function deleteNotices(store: Store, seenNotices: Stored<Notice>[]): void {
+  const sequences = seenNotices.map((notice) => notice.sequence);
   store.write(() => {
     store.database.delete(notices).where(inArray(notices.sequence, sequences)).run();
     store.markChanged('notices');
@@ -46,10 +52,12 @@ export function addLostTextNotice(store: Store, change: Change): void {
   }
 }
 
-function createLostTextNotice(store: Store, { entity, entityId }: Change): Notice | undefined {
+function createLostTextNotice(store: Store, change: Change): LostTextNotice | undefined {
+  const { entity, entityId } = change;
+  const wasDeleted = !isCreate(change);
   if (entity === 'item') {
     const item = readItemRow(store, entityId);
-    return item && { kind: 'itemLost', item };
+    return item && { kind: 'itemLost', item, wasDeleted };
   }
   if (entity === 'template') {
     const template = store.database
@@ -57,7 +65,7 @@ function createLostTextNotice(store: Store, { entity, entityId }: Change): Notic
       .from(templates)
       .where(eq(templates.id, entityId))
       .get();
-    return template && { kind: 'templateLost', template };
+    return template && { kind: 'templateLost', template, wasDeleted };
   }
   // A list's change conflicts only when the list is gone, which has a notice of its own.
   return undefined;

@@ -69,7 +69,7 @@ export class Database extends QueryRunner<Sql> implements OnApplicationShutdown 
   async runTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    return (await this.client.begin((client) => work(new QueryRunner(client)))) as Result;
+    return await this.client.begin((client) => work(new QueryRunner(client)));
   }
 
   /** Listens on a dedicated connection. `onListen` runs at first and after every reconnection. */

@@ -2,13 +2,12 @@ import { type ParsedMail, simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
-import { afterAll } from 'vitest';
 import type { TestUser } from './test-user.js';
 
 export const REJECTED_ADDRESS = 'rejected@example.test';
 
-/** Starts an SMTP server on loopback, for all tests of the calling file. */
-export async function setUpMailInbox() {
+/** Starts an SMTP server on loopback that keeps each mail. */
+export async function startMailInbox() {
   const mails: ParsedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -23,11 +22,15 @@ export async function setUpMailInbox() {
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  afterAll(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
+  const close = () => new Promise<void>((resolve) => smtpServer.close(resolve));
+
+  function getLatestCode() {
+    return mails.at(-1)!.text!.match(/^[A-Z2-9]{8}$/m)![0];
+  }
 
   async function requestCode(user: TestUser, email: string) {
     await user.request('post', '/auth/link/start', { email }).expect(204);
-    return mails.at(-1)!.text!.match(/^[A-Z2-9]{8}$/m)![0];
+    return getLatestCode();
   }
 
   async function linkAddress(user: TestUser, email: string) {
@@ -35,7 +38,7 @@ export async function setUpMailInbox() {
   }
 
   const url = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
-  return { url, mails, requestCode, linkAddress };
+  return { url, mails, getLatestCode, requestCode, linkAddress, close };
 }
 
 export function confirmCode(user: TestUser, confirmationCode: string) {

@@ -2,17 +2,9 @@ import { afterAll } from 'vitest';
 import { parseConfig } from '../../src/config/config.js';
 import { createApp } from '../../src/create-app.js';
 import { createLogger } from '../../src/logging/logger.js';
+import { startMailInbox } from './mail-inbox.js';
 import { createTestDatabase, type TestDatabase } from './test-database.js';
-
-export const TEST_ENVIRONMENT = {
-  JWT_SECRET: 'test-secret-with-at-least-32-characters',
-  SMTP_URL: 'smtp://127.0.0.1:1',
-  MAIL_FROM: 'Tickback <no-reply@tickback.test>',
-  PUBLIC_URL: 'https://tickback.test',
-  RATE_LIMIT_MULTIPLIER: '1000',
-};
-
-export type TestServer = Awaited<ReturnType<typeof startServer>>;
+import { TEST_ENVIRONMENT } from './test-environment.js';
 
 /** Starts one instance on a free loopback port, and keeps its log lines. */
 export async function startServer(database: TestDatabase, environment = {}) {
@@ -35,4 +27,11 @@ export async function setUpServer(environment = {}) {
     await database.drop();
   });
   return server;
+}
+
+/** Starts an SMTP server for all tests of the calling file. */
+export async function setUpMailInbox() {
+  const inbox = await startMailInbox();
+  afterAll(inbox.close);
+  return inbox;
 }

@@ -10,6 +10,9 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  if (!URL.canParse(databaseUrl)) {
+    throw new Error('DATABASE_URL must have the form postgres://user:password@host:port/database.');
+  }
   try {
     await runStatement(databaseUrl, (sql) => sql`select 1`);
   } catch (error) {
@@ -51,9 +54,8 @@ async function runStatement(
 function createConnectionError(databaseUrl: string, cause: unknown): Error {
   const { message, code } = cause as NodeJS.ErrnoException;
   // Only the host is named, because the URL holds a password.
-  const location = URL.canParse(databaseUrl) ? ` at ${new URL(databaseUrl).host}` : '';
   return new Error(
-    `Cannot connect to PostgreSQL${location} (${message || code}). ` +
+    `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). ` +
       'Start PostgreSQL, or set DATABASE_URL to the address of a running server.',
   );
 }

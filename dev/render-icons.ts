@@ -24,13 +24,6 @@ const ICONS: Icon[] = [
   { name: 'icon-dark', size: 1024, markScale: 0.72, color: '#85B0FF', background: DARK_GRADIENT },
   // Android masks an adaptive icon; only the central circle of 61% is always visible.
   { name: 'adaptive-foreground', size: 1024, markScale: 0.48, color: 'white' },
-  {
-    name: 'adaptive-background',
-    size: 1024,
-    markScale: 0,
-    color: 'white',
-    background: BLUE_GRADIENT,
-  },
   { name: 'notification-icon', size: 96, markScale: 0.96, color: 'white' },
   // Android crops a splash image to a circle.
   { name: 'splash-light', size: 1024, markScale: 0.8, color: '#1F5FE0' },

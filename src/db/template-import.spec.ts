@@ -122,6 +122,12 @@ describe('template order', () => {
     expect(getTemplateIdsByName(store).map(getName)).toEqual(['basics', 'Deep clean', 'Travel']);
   });
 
+  it('sorts accented letters and numbers as people read them', () => {
+    ['Week 10', 'Zoo', 'Week 2', 'Été'].forEach((name) => insertTemplate(store, name));
+
+    expect(getTemplateIdsByName(store).map(getName)).toEqual(['Été', 'Week 2', 'Week 10', 'Zoo']);
+  });
+
   it('puts the most recently used first and the unused last', () => {
     const listId = insertList(store, 'Trip');
     const [, clean, travel] = ['Basics', 'Clean', 'Travel'].map((name) =>

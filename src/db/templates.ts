@@ -20,8 +20,6 @@ import { recordChange } from './outbox';
 import { templates } from './schema';
 import type { Store } from './store';
 
-export const TEMPLATE_NAME_ORDER = [sql`${templates.name} collate nocase`, templates.id];
-
 const selectTemplate = defineStatement((database) =>
   database
     .select()
@@ -34,22 +32,13 @@ export function getTemplate(store: Store, templateId: string): Template | undefi
   return selectTemplate(store.database).get({ templateId });
 }
 
-/** Returns the templates with all their items, in name order. */
 export function getTemplates(store: Store): Template[] {
-  return store.database
-    .select()
-    .from(templates)
-    .orderBy(...TEMPLATE_NAME_ORDER)
-    .all();
+  return store.database.select().from(templates).orderBy(templates.name, templates.id).all();
 }
 
-/** Returns the templates without their items, in name order. */
+/** Returns the templates without their items, in no particular order. */
 export function getTemplateHeaders(store: Store): TemplateHeader[] {
-  return store.database
-    .select({ id: templates.id, name: templates.name })
-    .from(templates)
-    .orderBy(...TEMPLATE_NAME_ORDER)
-    .all();
+  return store.database.select({ id: templates.id, name: templates.name }).from(templates).all();
 }
 
 /** Compares names without case and accents. */
@@ -192,7 +181,7 @@ export function assertTemplateCountBelowLimit(store: Store): void {
 export function assertTemplateCapacity(itemCount: number): void {
   if (itemCount > MAX_TEMPLATE_ITEM_COUNT) {
     throw new LimitError(
-      `A template holds ${MAX_TEMPLATE_ITEM_COUNT} items, and this one would have ${itemCount}.`,
+      `A template holds ${MAX_TEMPLATE_ITEM_COUNT} items, and this one would have ${itemCount}. Remove some first.`,
     );
   }
 }

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 
+import type { MatchStatus } from '../../db/template-matches';
 import { formatRecurrence } from '../../domain/recurrence-text';
 import type { TemplateItem } from '../../domain/template';
-import type { MatchStatus } from '../../domain/template-matches';
 import { CheckMark } from '../check-mark';
 import { Row } from '../row';
 

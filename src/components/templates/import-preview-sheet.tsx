@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { getActiveItemCount, getItems } from '../../db/item-queries';
+import { getActiveItemCount } from '../../db/item-queries';
+import { getMatchStatuses } from '../../db/template-matches';
 import { getTemplate } from '../../db/templates';
 import { getListTopic } from '../../db/topics';
 import { formatCount } from '../../domain/format';
 import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
 import type { Template } from '../../domain/template';
-import { matchTemplateItems } from '../../domain/template-matches';
 import { useStore } from '../../providers/runtime-context';
 import { useQuery } from '../../providers/use-query';
 import { spacing } from '../../theme/metrics';
@@ -47,9 +47,9 @@ function ItemSelectionSheet({
 }: Omit<ImportPreviewSheetProps, 'templateId'> & { template: Template }) {
   const store = useStore();
   const { items } = template;
-  const listItems = useQuery(getListTopic(listId), getItems, listId);
   const activeItemCount = useQuery(getListTopic(listId), getActiveItemCount, listId);
-  const matches = useMemo(() => matchTemplateItems(items, listItems), [items, listItems]);
+  const matchQuery = useMemo(() => ({ listId, templateItems: items }), [listId, items]);
+  const matches = useQuery(getListTopic(listId), getMatchStatuses, matchQuery);
   const [excludedIds, setExcludedIds] = useState(
     () => new Set([...matches.keys()].filter((itemId) => matches.get(itemId) === 'open')),
   );

@@ -12,8 +12,7 @@ export function NoLines({ hasError }: { hasError: boolean }) {
         <Banner tone="error" icon="alert-circle-outline" message="Add at least one line to save." />
       )}
       <Text variant="detail" color="onSurfaceVariant" isCentered style={styles.hint}>
-        Type a line and press Return, or paste several at once. End a line with “every 2 weeks” to
-        make it repeat.
+        Type a line, or paste a whole list. End with “every 2 weeks” to make it repeat.
       </Text>
     </ScrollView>
   );
@@ -21,5 +20,5 @@ export function NoLines({ hasError }: { hasError: boolean }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin },
-  hint: { padding: spacing.margin },
+  hint: { alignSelf: 'center', maxWidth: 320, padding: spacing.margin },
 });

@@ -141,7 +141,7 @@ function getOptionalTemplate(store: Store, templateId: string | undefined) {
 
 function formatItemsHeader(itemCount: number): string {
   const limit = itemCount >= LIMIT_HINT_ITEM_COUNT ? ` of ${MAX_TEMPLATE_ITEM_COUNT}` : '';
-  return `Items · ${itemCount}${limit}`;
+  return itemCount === 0 ? 'Items' : `Items · ${itemCount}${limit}`;
 }
 
 const styles = StyleSheet.create({

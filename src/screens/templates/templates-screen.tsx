@@ -5,6 +5,7 @@ import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { ListIllustration } from '../../components/list-illustration';
 import { Screen, useBottomPadding } from '../../components/screen';
+import { usePullToRefresh } from '../../components/sync/use-pull-to-refresh';
 import { TemplateCard } from '../../components/templates/template-card';
 import { TemplateList } from '../../components/templates/template-list';
 import { tryWrite } from '../../components/try-write';
@@ -19,6 +20,7 @@ export function TemplatesScreen() {
   const store = useStore();
   const navigation = useNavigation();
   const paddingBottom = useBottomPadding();
+  const refreshControl = usePullToRefresh();
   const templateIds = useQuery('templates', getTemplateIdsByName);
   const [selected, setSelected] = useState<TemplateHeader | null>(null);
 
@@ -45,11 +47,12 @@ export function TemplatesScreen() {
           <EmptyState
             illustration={<ListIllustration checkedCount={0} icon="content-copy" />}
             title="No templates yet"
-            message="Open a list’s menu and choose “Save as template”. Next time, one tap adds all of its items."
+            message="Open a list’s menu and choose “Save as template”. The next trip or weekly shop then starts with one tap."
           >
             <Button label="New template" icon="plus" onPress={openNewTemplate} />
           </EmptyState>
         }
+        refreshControl={refreshControl}
         contentContainerStyle={{ paddingBottom }}
       />
       {selected && (

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { createTestDevice } from '../../../test/create-test-device';
+import { createListWithReminder } from '../../../test/reminder-factories';
+import { flushPromises, renderApp } from '../../../test/render-app';
+
+let device;
+let listId;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  ({ listId } = createListWithReminder(device.store, { itemTitles: ['Milk'] }));
+});
+
+async function pressButton(name) {
+  await userEvent.press(screen.getByRole('button', { name }));
+  await flushPromises();
+}
+
+const tapNotification = (id) => act(async () => device.notifier.tapNotification(id));
+
+it('opens the list on a cold start', async () => {
+  device.notifier.tapNotification(listId);
+
+  await renderApp(device);
+
+  expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeOnTheScreen();
+});
+
+it('opens Lists on a cold start when the list is gone', async () => {
+  device.notifier.tapNotification('deleted-list');
+
+  await renderApp(device);
+
+  expect(screen.getByRole('heading', { name: 'Lists' })).toBeOnTheScreen();
+});
+
+it('returns to Lists from another screen when the list is gone', async () => {
+  await renderApp(device);
+  await pressButton(/Weekly shop/);
+
+  await tapNotification('deleted-list');
+
+  expect(screen.getByRole('heading', { name: 'Lists' })).toBeOnTheScreen();
+});
+
+it('returns to a list that is already open instead of opening it twice', async () => {
+  await renderApp(device);
+  await pressButton(/Weekly shop/);
+  await pressButton('List menu');
+  await pressButton('Reminders');
+
+  await tapNotification(listId);
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Lists' })).toBeOnTheScreen();
+});
+
+it('keeps the text of a form that was open', async () => {
+  await renderApp(device);
+  await pressButton('New list');
+  fireEvent.changeText(screen.getByLabelText('List name'), 'Garden');
+  await flushPromises();
+
+  await tapNotification(listId);
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('List name')).toHaveDisplayValue('Garden');
+});

@@ -32,7 +32,7 @@ export class AccountActions {
   /** Mails a confirmation code. While sync is paused, a temporary account requests it. */
   startLink(email: string): Promise<StartLinkResult> {
     const { store, session } = this.dependencies;
-    return runAction<StartLinkResult>(this.dependencies, START_ERROR_RESULTS, async () => {
+    return runAction(this.dependencies, START_ERROR_RESULTS, async () => {
       if (await detectPause(ensureAccount(store, session))) {
         await session.openAccount();
       }
@@ -44,24 +44,20 @@ export class AccountActions {
 
   /** Links the address, or moves this device to the account that already has it. */
   confirmLink(code: string): Promise<ConfirmLinkResult> {
-    return runAction<ConfirmLinkResult>(
-      this.dependencies,
-      CONFIRM_ERROR_RESULTS,
-      async (synchronize) => {
-        const isPaused = await detectPause(synchronize());
-        const earlierConfirmation = isPaused ? null : this.findEarlierConfirmation();
-        const confirmation = earlierConfirmation ?? (await this.confirmCode(code, isPaused));
-        this.unansweredConfirmation = null;
-        await attemptCycle(synchronize);
-        return confirmation;
-      },
-    );
+    return runAction(this.dependencies, CONFIRM_ERROR_RESULTS, async (synchronize) => {
+      const isPaused = await detectPause(synchronize());
+      const earlierConfirmation = isPaused ? null : this.findEarlierConfirmation();
+      const confirmation = earlierConfirmation ?? (await this.confirmCode(code, isPaused));
+      this.unansweredConfirmation = null;
+      await attemptCycle(synchronize);
+      return confirmation;
+    });
   }
 
   /** Ends a pause by uploading the lists and templates, as copies, to a new account. */
   continueOnNewAccount(): Promise<AccountResult> {
     const { store, session } = this.dependencies;
-    return runAction<AccountResult>(this.dependencies, {}, async (synchronize) => {
+    return runAction(this.dependencies, {}, async (synchronize) => {
       const { userId } = await session.openAccount();
       this.resumeOnAccount(userId, true);
       await attemptCycle(synchronize);
@@ -72,7 +68,7 @@ export class AccountActions {
   /** Wipes the device only after the server has deleted the account. */
   deleteAccount(): Promise<AccountResult> {
     const { store, session, engine } = this.dependencies;
-    return runAction<AccountResult>(this.dependencies, {}, async () => {
+    return runAction(this.dependencies, {}, async () => {
       try {
         await ensureAccount(store, session);
         updateSyncState(store, { isDeletingAccount: true });

@@ -17,11 +17,11 @@ export interface ActionDependencies {
  * Runs `action` between sync cycles, and never rejects. An API error resolves to its entry in
  * `errorResults`, and any other error to an `ActionFailure`.
  */
-export async function runAction<Result>(
+export async function runAction<const Result, ErrorResult>(
   { engine, isConnected }: ActionDependencies,
-  errorResults: Partial<Record<ErrorCode, NoInfer<Result>>>,
+  errorResults: Partial<Record<ErrorCode, ErrorResult>>,
   action: (synchronize: Synchronize) => Promise<Result>,
-): Promise<Result | ActionFailure> {
+): Promise<Result | ErrorResult | ActionFailure> {
   if (!isConnected.get()) {
     return { status: 'offline' };
   }

@@ -51,6 +51,25 @@ describe('createInvite', () => {
   });
 });
 
+describe('ensureInvite', () => {
+  it('keeps the code that another device of the owner created', async () => {
+    const { owner, listId, code } = await createInvitation();
+    const secondDevice = await createTestDevice({ server: owner.server });
+    secondDevice.tokenStore.tokens = owner.tokenStore.tokens;
+
+    expect(await secondDevice.runtime.sharing.ensureInvite(listId)).toMatchObject({ code });
+  });
+
+  it('creates a code when the list has none', async () => {
+    const owner = await createTestDevice();
+    const listId = createList(owner.store, { name: 'Weekly shop', color: null });
+
+    const { code } = await owner.runtime.sharing.ensureInvite(listId);
+
+    expect(getCodes(owner)).toEqual([{ code }]);
+  });
+});
+
 describe('joinList', () => {
   it('resolves once the list is local, on a device without an account', async () => {
     const { guest, listId, code } = await createInvitation();

@@ -2,6 +2,7 @@ import { isApiError } from '../api/errors';
 import * as sharingApi from '../api/sharing-api';
 import { deleteListRow } from '../db/apply-change';
 import { getList, getLists } from '../db/lists';
+import { getInviteCode } from '../db/members';
 import {
   deleteInviteCodeRow,
   deleteMemberRow,
@@ -10,8 +11,6 @@ import {
 import { updateSyncState } from '../db/sync/sync-state';
 import type { CreateInviteResult, JoinListResult, MembershipResult } from './action-results';
 import { runAction, type ActionDependencies } from './run-action';
-
-const FORBIDDEN_RESULTS = { forbidden: { status: 'forbidden' } } as const;
 
 const JOIN_ERROR_RESULTS = {
   invite_code_not_found: { status: 'notFound' },
@@ -25,26 +24,22 @@ export class SharingActions {
 
   /** Revokes the previous code. A list that was made offline is uploaded first. */
   createInvite(listId: string): Promise<CreateInviteResult> {
-    const { store, session } = this.dependencies;
-    return runAction<CreateInviteResult>(
-      this.dependencies,
-      FORBIDDEN_RESULTS,
-      async (synchronize) => {
-        await synchronize();
-        const invite = await sharingApi.createInvite(session, listId);
-        if (getList(store, listId)) {
-          store.write(() => writeInviteCodeRow(store, { ...invite, listId }));
-        }
-        return { status: 'ok', ...invite };
-      },
-    );
+    return this.runAfterCycle(() => this.requestInvite(listId));
+  }
+
+  /** Like `createInvite`, but keeps a code that the cycle brings from another of the user's devices. */
+  ensureInvite(listId: string): Promise<CreateInviteResult> {
+    return this.runAfterCycle(async () => {
+      const invite = getInviteCode(this.dependencies.store, listId);
+      return invite ? { status: 'ok', ...invite } : this.requestInvite(listId);
+    });
   }
 
   /** For `ok` and `alreadyMember`, the list is in the local database. */
   joinList(code: string): Promise<JoinListResult> {
     const { store } = this.dependencies;
     const knownListIds = new Set(getLists(store).map((list) => list.id));
-    return runAction<JoinListResult>(this.dependencies, JOIN_ERROR_RESULTS, async (synchronize) => {
+    return runAction(this.dependencies, JOIN_ERROR_RESULTS, async (synchronize) => {
       // Changes from before a removal must be refused before access returns.
       await synchronize();
       const { listId, wasMember } = await this.requestJoin(code);
@@ -57,37 +52,45 @@ export class SharingActions {
   /** Uploads the user's last edits, then leaves. */
   leaveList(listId: string): Promise<MembershipResult> {
     const { store, session } = this.dependencies;
-    return runAction<MembershipResult>(
-      this.dependencies,
-      FORBIDDEN_RESULTS,
-      async (synchronize) => {
-        await synchronize();
-        if (getList(store, listId)) {
-          updateSyncState(store, { leavingListId: listId });
-          await sharingApi.leaveList(session, listId);
-          store.write(() => deleteListRow(store, listId));
-        }
-        return { status: 'ok' };
-      },
-    );
+    return this.runAfterCycle(async () => {
+      if (getList(store, listId)) {
+        updateSyncState(store, { leavingListId: listId });
+        await sharingApi.leaveList(session, listId);
+        store.write(() => deleteListRow(store, listId));
+      }
+      return { status: 'ok' };
+    });
   }
 
   /** The server also revokes the list's invite code. */
   removeMember(listId: string, userId: string): Promise<MembershipResult> {
     const { store, session } = this.dependencies;
-    return runAction<MembershipResult>(
-      this.dependencies,
-      FORBIDDEN_RESULTS,
-      async (synchronize) => {
-        await synchronize();
-        await sharingApi.removeMember(session, listId, userId);
-        store.write(() => {
-          deleteMemberRow(store, { listId, userId });
-          deleteInviteCodeRow(store, listId);
-        });
-        return { status: 'ok' };
-      },
-    );
+    return this.runAfterCycle(async () => {
+      await sharingApi.removeMember(session, listId, userId);
+      store.write(() => {
+        deleteMemberRow(store, { listId, userId });
+        deleteInviteCodeRow(store, listId);
+      });
+      return { status: 'ok' };
+    });
+  }
+
+  private runAfterCycle<Result extends { status: 'ok' }>(action: () => Promise<Result>) {
+    const errorResults = { forbidden: { status: 'forbidden' } } as const;
+    return runAction(this.dependencies, errorResults, async (synchronize) => {
+      await synchronize();
+      return action();
+    });
+  }
+
+  private async requestInvite(listId: string) {
+    const { store, session } = this.dependencies;
+    const invite = await sharingApi.createInvite(session, listId);
+    // The user can delete the list while the request is in flight.
+    if (getList(store, listId)) {
+      store.write(() => writeInviteCodeRow(store, { ...invite, listId }));
+    }
+    return { status: 'ok', ...invite } as const;
   }
 
   private async requestJoin(code: string): Promise<{ listId: string; wasMember: boolean }> {

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { useBottomPadding } from '../../components/screen';
+import { usePullToRefresh } from '../../components/sync/use-pull-to-refresh';
 import { size } from '../../theme/metrics';
 import { DoneHeader } from './done-header';
 import { DraggableItemRow } from './item-row';
@@ -35,6 +36,7 @@ export function ItemList({ listId, ref }: ItemListProps) {
   const actions = useRowActions(listId, freezeControls);
   const { isDragging, dragProps } = useRowDrag(listId, rowIds, freezeControls);
   const { listRef, scrollToRow, scrollToTarget } = useScrollToRow(rowIds);
+  const refreshControl = usePullToRefresh(!isDragging);
   const { listStyle, contentStyle } = useListStyles();
 
   useImperativeHandle(ref, () => ({
@@ -70,6 +72,7 @@ export function ItemList({ listId, ref }: ItemListProps) {
       ListEmptyComponent={rowIds.length === 0 ? <NoItemsState listId={listId} /> : null}
       initialNumToRender={12}
       windowSize={isDragging ? WINDOW_SIZE.dragging : WINDOW_SIZE.idle}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={scrollToTarget}
       style={listStyle}

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { Screen } from '../../components/screen';
+import { SyncIndicator } from '../../components/sync/sync-indicator';
 import type { ScreenProps } from '../../navigation/routes';
 import { useList } from '../../providers/use-list';
 import { AccentProvider } from '../../theme/theme-provider';
@@ -13,6 +14,7 @@ export function ListDetailScreen({ route }: ScreenProps<'ListDetail'>) {
   const list = useList(listId);
   const itemList = useRef<ItemListHandle>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const scrollToItem = (itemId: string) => itemList.current?.scrollToItem(itemId);
   if (!list) {
     return null;
   }
@@ -20,6 +22,7 @@ export function ListDetailScreen({ route }: ScreenProps<'ListDetail'>) {
     <AccentProvider key={listId} color={list.color}>
       <Screen
         title={list.name}
+        subtitle={<SyncIndicator listId={listId} variant="header" />}
         leading="back"
         action={{
           label: 'List menu',
@@ -27,14 +30,15 @@ export function ListDetailScreen({ route }: ScreenProps<'ListDetail'>) {
           onPress: () => setIsMenuVisible(true),
         }}
       >
-        <QuickAdd
-          listId={listId}
-          autoFocus={isNew}
-          onItemAdded={(itemId) => itemList.current?.scrollToItem(itemId)}
-        />
+        <QuickAdd listId={listId} autoFocus={isNew} onItemAdded={scrollToItem} />
         <ItemList ref={itemList} listId={listId} />
       </Screen>
-      <ListMenu list={list} isVisible={isMenuVisible} onDismiss={() => setIsMenuVisible(false)} />
+      <ListMenu
+        list={list}
+        onItemAdded={scrollToItem}
+        isVisible={isMenuVisible}
+        onDismiss={() => setIsMenuVisible(false)}
+      />
     </AccentProvider>
   );
 }

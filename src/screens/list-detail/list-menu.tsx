@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { reopenWithUndo } from '../../components/capture/undoable-actions';
 import { MenuRow, Sheet } from '../../components/sheet';
@@ -8,6 +8,7 @@ import { SaveAsTemplateSheet } from '../../components/templates/save-as-template
 import { showErrorToast } from '../../components/toast';
 import {
   getActiveItemCount,
+  getActiveItemIds,
   getActiveItems,
   getDoneItemCount,
   getDoneItems,
@@ -15,7 +16,7 @@ import {
 import { getListTopic } from '../../db/topics';
 import { formatItemLines } from '../../domain/item-text';
 import type { List } from '../../domain/list';
-import { useRuntime } from '../../providers/runtime-context';
+import { useRuntime, useStore } from '../../providers/runtime-context';
 import { useQuery } from '../../providers/use-query';
 
 type TemplateSheet = 'save' | 'import';
@@ -24,32 +25,49 @@ interface ListMenuProps {
   list: List;
   isVisible: boolean;
   onDismiss(): void;
+  /** Receives the first item of an import. */
+  onItemAdded(itemId: string): void;
 }
 
 /** The list's menu, and the sheets that it opens. */
-export function ListMenu({ list, isVisible, onDismiss }: ListMenuProps) {
+export function ListMenu({ list, isVisible, onDismiss, onItemAdded }: ListMenuProps) {
+  const store = useStore();
+  const idsBeforeImport = useRef(new Set<string>());
   const [templateSheet, setTemplateSheet] = useState<TemplateSheet | null>(null);
-  const closeTemplateSheet = () => setTemplateSheet(null);
+
+  function openTemplateSheet(sheet: TemplateSheet) {
+    idsBeforeImport.current = new Set(getActiveItemIds(store, list.id));
+    setTemplateSheet(sheet);
+  }
+
+  function closeImportSheet() {
+    setTemplateSheet(null);
+    const addedId = getActiveItemIds(store, list.id).find((id) => !idsBeforeImport.current.has(id));
+    if (addedId !== undefined) {
+      onItemAdded(addedId);
+    }
+  }
+
   return (
     <>
       <Sheet isVisible={isVisible} title={list.name} onDismiss={onDismiss}>
-        <MenuRows list={list} onDismiss={onDismiss} onOpenTemplateSheet={setTemplateSheet} />
+        <MenuRows list={list} onDismiss={onDismiss} onOpenTemplateSheet={openTemplateSheet} />
       </Sheet>
       <SaveAsTemplateSheet
         listId={list.id}
         isVisible={templateSheet === 'save'}
-        onDismiss={closeTemplateSheet}
+        onDismiss={() => setTemplateSheet(null)}
       />
       <ImportTemplateSheet
         listId={list.id}
         isVisible={templateSheet === 'import'}
-        onDismiss={closeTemplateSheet}
+        onDismiss={closeImportSheet}
       />
     </>
   );
 }
 
-interface MenuRowsProps extends Omit<ListMenuProps, 'isVisible'> {
+interface MenuRowsProps extends Pick<ListMenuProps, 'list' | 'onDismiss'> {
   onOpenTemplateSheet(sheet: TemplateSheet): void;
 }
 

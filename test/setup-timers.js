@@ -1,21 +1,6 @@
-const { Animated } = require('react-native');
-
-// No state may change on a real timer, or a test's result would depend on the machine's speed.
-
-// Animations reach their end value at once.
-Animated.timing = (value, { toValue }) => ({
-  start(onEnd) {
-    value.setValue(toValue);
-    onEnd?.({ finished: true });
-  },
-  stop() {},
-  reset() {},
-});
-
-// A toast stays until it is replaced or dismissed.
-jest.mock('react-native-toast-message', () => {
-  const toastModule = jest.requireActual('react-native-toast-message');
-  const { show } = toastModule.default;
-  toastModule.default.show = (params) => show({ ...params, autoHide: false });
-  return toastModule;
+// Animations, toasts, virtualized lists and sync all change state on timers. With fake timers a
+// screen test's result does not depend on the machine's speed. Testing Library advances them while
+// it waits; use `act(() => jest.advanceTimersByTime(…))` for longer delays.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 });

@@ -24,6 +24,8 @@ interface ConfirmDialogProps {
   /** Shows progress, and keeps the dialog open until the action has ended. */
   isLoading?: boolean;
   errorMessage?: string;
+  /** Set when cancelling loses data: the backdrop and the back button then do not cancel. */
+  isAnswerRequired?: boolean;
   onConfirm(): void;
   onDismiss(): void;
 }
@@ -37,6 +39,7 @@ export function ConfirmDialog({
   isDestructive = false,
   isLoading = false,
   errorMessage,
+  isAnswerRequired = false,
   onConfirm,
   onDismiss,
 }: ConfirmDialogProps) {
@@ -46,14 +49,14 @@ export function ConfirmDialog({
     return null;
   }
 
-  function dismissUnlessLoading() {
-    if (!isLoading) {
+  function dismissIfAllowed() {
+    if (!isLoading && !isAnswerRequired) {
       onDismiss();
     }
   }
 
   return (
-    <Overlay label={title} onDismiss={dismissUnlessLoading}>
+    <Overlay label={title} onDismiss={dismissIfAllowed}>
       <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
         <Animated.View
           entering={ENTERING}

@@ -9,6 +9,7 @@ import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { FLOATING_BUTTON_INSET } from '../components/floating-button';
 import { OverlayHost } from '../components/overlay-host';
 import { NotificationTapHandler } from '../components/reminders/notification-tap-handler';
+import { SyncNotices } from '../components/sync/sync-notices';
 import { ToastHost } from '../components/toast-host';
 import { useListIds } from '../providers/use-list-ids';
 import { size } from '../theme/metrics';
@@ -32,6 +33,7 @@ export function AppNavigator({ onReady }: { onReady(): void }) {
     >
       <OverlayHost>
         <StackNavigator />
+        <SyncNotices />
       </OverlayHost>
       <RouteToastHost navigation={navigation} />
       <NotificationTapHandler />

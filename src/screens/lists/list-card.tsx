@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableCard } from '../../components/card';
 import { Chip } from '../../components/chip';
 import { ReminderChip } from '../../components/reminders/reminder-chip';
+import { SyncIndicator } from '../../components/sync/sync-indicator';
 import { Text } from '../../components/text';
 import { Tile } from '../../components/tile';
 import { getListSummary, type ListSummary } from '../../db/list-summary';
@@ -34,6 +35,9 @@ export const ListCard = memo(function ListCard({ listId }: { listId: string }) {
               <Text variant="secondary" color="onSurfaceVariant">
                 {formatProgress(list)}
               </Text>
+            </View>
+            <View style={styles.indicator}>
+              <SyncIndicator listId={listId} />
             </View>
           </View>
           <View style={styles.chips}>
@@ -67,6 +71,6 @@ const styles = StyleSheet.create({
   // The indicator moves below the titles when both do not fit on one line.
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   titles: { flexGrow: 1, flexShrink: 1, gap: 1, paddingTop: 1 },
-  indicator: { alignSelf: 'flex-start', paddingTop: 4 },
+  indicator: { maxWidth: '100%', paddingTop: 4 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

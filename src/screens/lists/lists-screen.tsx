@@ -4,7 +4,10 @@ import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { FLOATING_BUTTON_INSET, FloatingButton } from '../../components/floating-button';
 import { Screen } from '../../components/screen';
+import { ReconnectBanner } from '../../components/sharing/reconnect-banner';
+import { usePullToRefresh } from '../../components/sync/use-pull-to-refresh';
 import { useListIds } from '../../providers/use-list-ids';
+import { useNeedsReconnect } from '../../providers/use-sync-status';
 import { spacing } from '../../theme/metrics';
 import { ListCard } from './list-card';
 import { NoLists } from './no-lists';
@@ -12,6 +15,8 @@ import { NoLists } from './no-lists';
 export function ListsScreen() {
   const navigation = useNavigation();
   const listIds = useListIds();
+  const needsReconnect = useNeedsReconnect();
+  const refreshControl = usePullToRefresh();
   const flatListRef = useRef<FlatList<string>>(null);
   useScrollToTop(flatListRef);
 
@@ -25,6 +30,8 @@ export function ListsScreen() {
         data={listIds}
         keyExtractor={(listId) => listId}
         renderItem={renderListCard}
+        refreshControl={refreshControl}
+        ListHeaderComponent={needsReconnect ? ReconnectBanner : null}
         ListEmptyComponent={NoLists}
         contentContainerStyle={[styles.content, hasLists && styles.floatingButtonPadding]}
       />

@@ -3,12 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { ListIllustration } from '../../components/list-illustration';
-import { getProfile } from '../../db/profile';
-import { useQuery } from '../../providers/use-query';
+import { useProfile } from '../../providers/use-profile';
 
 export function NoLists() {
   const navigation = useNavigation();
-  const { email } = useQuery('profile', getProfile);
+  const { email } = useProfile();
   return (
     <EmptyState
       illustration={<ListIllustration />}

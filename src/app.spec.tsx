@@ -1,21 +1,17 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Linking } from 'react-native';
 
 import { createSharedList } from '../test/create-shared-list';
 import { createTestDevice } from '../test/create-test-device';
 import { flushPromises, renderApp } from '../test/render-app';
+import { enterText, pressButton } from '../test/screen-actions';
 import { App } from './app';
 import { createList, deleteList } from './db/lists';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 afterEach(() => jest.mocked(hideSplashScreen).mockClear());
-
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await flushPromises();
-}
 
 async function createDeviceWithList() {
   const device = await createTestDevice();
@@ -107,7 +103,7 @@ describe('a list that goes away', () => {
     await pressButton(/Weekly shop/);
     await pressButton('List menu');
     await pressButton('Edit list');
-    fireEvent.changeText(screen.getByLabelText('List name'), 'Big shop');
+    await enterText('List name', 'Big shop');
 
     await deleteOnOtherDevice(sharedList);
 

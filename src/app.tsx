@@ -15,13 +15,15 @@ const FONTS = { ...TEXT_FONTS, ...ICON_FONTS };
 export function App({ loadRuntime }: { loadRuntime: RuntimeLoader }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   // After a font error the app is still usable, in the system's font.
-  const isReady = areFontsLoaded || fontError !== null;
+  if (!areFontsLoaded && fontError === null) {
+    return null;
+  }
 
   return (
     <AppProviders>
       <ErrorBoundary FallbackComponent={RecoveryScreen} onError={() => hideSplashScreen()}>
         <RuntimeProvider loadRuntime={loadRuntime}>
-          {isReady && <AppNavigator onReady={hideSplashScreen} />}
+          <AppNavigator onReady={hideSplashScreen} />
         </RuntimeProvider>
       </ErrorBoundary>
     </AppProviders>

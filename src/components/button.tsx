@@ -6,7 +6,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
-type ButtonVariant = 'filled' | 'tonal' | 'text';
+type ButtonVariant = 'filled' | 'tonal' | 'neutral' | 'text';
 
 interface ButtonColors {
   content: ColorToken;
@@ -16,12 +16,14 @@ interface ButtonColors {
 const ACCENT_COLORS: Record<ButtonVariant, ButtonColors> = {
   filled: { content: 'onPrimary', background: 'primary' },
   tonal: { content: 'primary', background: 'primaryContainer' },
+  neutral: { content: 'onSurface', background: 'surfaceVariant' },
   text: { content: 'primary' },
 };
 
 const DESTRUCTIVE_COLORS: Record<ButtonVariant, ButtonColors> = {
   filled: { content: 'onError', background: 'error' },
   tonal: { content: 'error', background: 'errorContainer' },
+  neutral: { content: 'error', background: 'surfaceVariant' },
   text: { content: 'error' },
 };
 

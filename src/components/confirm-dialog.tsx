@@ -78,7 +78,7 @@ export function ConfirmDialog({
               />
               <Button
                 label={cancelLabel}
-                variant="text"
+                variant="neutral"
                 isDisabled={isLoading}
                 onPress={() => onDismiss()}
               />
@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     overflow: 'hidden',
   },
-  content: { gap: spacing.controlGap, padding: 24, paddingBottom: 12 },
-  actions: { gap: 6, marginTop: spacing.formGap },
+  content: { gap: spacing.controlGap, padding: 24 },
+  actions: { gap: spacing.controlGap, marginTop: spacing.formGap },
 });

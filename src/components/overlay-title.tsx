@@ -4,7 +4,7 @@ import { AccessibilityInfo, type Text as NativeText } from 'react-native';
 import { Text } from './text';
 
 /** The heading of a sheet or dialog. It takes the screen reader's focus when it appears. */
-export function OverlayTitle({ title }: { title: string }) {
+export function OverlayTitle({ title, maxLineCount }: { title: string; maxLineCount?: number }) {
   const titleRef = useRef<NativeText>(null);
 
   useEffect(() => {
@@ -21,6 +21,7 @@ export function OverlayTitle({ title }: { title: string }) {
       role="heading"
       aria-level={2}
       variant="subhead"
+      numberOfLines={maxLineCount}
       maxFontSizeMultiplier={1.5}
     >
       {title}

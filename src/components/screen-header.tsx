@@ -68,13 +68,18 @@ export function ScreenHeader({ title, subtitle, leading, action }: ScreenHeaderP
         )}
       </View>
       <View style={[styles.side, styles.trailingSide]}>
-        {action && <ActionButton {...action} />}
+        {action && <ActionButton {...action} isCompact={!leading} />}
       </View>
     </View>
   );
 }
 
-function ActionButton({ label, icon, isDisabled, onPress }: HeaderAction) {
+interface ActionButtonProps extends HeaderAction {
+  /** A tab's action is a shortcut, and is smaller than a form's Save. */
+  isCompact: boolean;
+}
+
+function ActionButton({ label, icon, isDisabled, isCompact, onPress }: ActionButtonProps) {
   if (icon) {
     return (
       <IconButton
@@ -90,7 +95,7 @@ function ActionButton({ label, icon, isDisabled, onPress }: HeaderAction) {
   return (
     <Touchable disabled={isDisabled} onPress={onPress} style={styles.textAction}>
       <Text
-        variant="bodyStrong"
+        variant={isCompact ? 'detailStrong' : 'button'}
         color="primary"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.textActionLabel}

@@ -1,15 +1,16 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { renderComponent } from '../../test/render-component';
+import { pressButton } from '../../test/screen-actions';
 import { getTheme } from '../theme/theme';
 import { AccentProvider } from '../theme/theme-provider';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
 import { MenuRow, Sheet } from './sheet';
 
-function MenuExample({ isDeleting = false }) {
+function MenuExample(dialogProps) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -21,7 +22,7 @@ function MenuExample({ isDeleting = false }) {
       </Sheet>
       <ConfirmDialog
         isVisible={isConfirming}
-        isLoading={isDeleting}
+        {...dialogProps}
         title="Delete Travel?"
         message="This is final."
         confirmLabel="Confirm"
@@ -30,10 +31,6 @@ function MenuExample({ isDeleting = false }) {
       />
     </AccentProvider>
   );
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function openSheet(props = {}) {
@@ -73,12 +70,21 @@ it('hides a sheet from screen readers while a dialog covers it', async () => {
 });
 
 it('keeps a dialog open while its action is in progress', async () => {
-  await openSheet({ isDeleting: true });
+  await openSheet({ isLoading: true });
   await pressButton('Delete');
 
   await pressButton('Dismiss');
 
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeBusy();
+});
+
+it('ignores the backdrop of a dialog that requires an answer', async () => {
+  await openSheet({ isAnswerRequired: true });
+  await pressButton('Delete');
+
+  await pressButton('Dismiss');
+
+  expect(screen.getByText('Delete Travel?')).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

@@ -69,37 +69,40 @@ function SheetPanel({
   const paddingBottom = spacing.formGap + (isKeyboardVisible ? 0 : insets.bottom);
 
   return (
-    <View style={[styles.container, { paddingTop: insets.top + TOP_GAP }]}>
-      <Animated.View entering={ENTERING} exiting={EXITING} style={styles.frame}>
-        <Animated.View
-          style={[styles.panel, { backgroundColor: colors.surface, paddingBottom }, dragStyle]}
-        >
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={styles.header}>
-              <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
-              <OverlayTitle title={title} />
-              {subtitle !== undefined && (
-                <Text variant="detail" color="onSurfaceVariant" numberOfLines={3}>
-                  {subtitle}
-                </Text>
-              )}
-            </View>
-          </GestureDetector>
-          {hasOwnScrollView ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-        </Animated.View>
+    // The container slides, not the panel: its origin stays put when the keyboard opens meanwhile.
+    <Animated.View
+      entering={ENTERING}
+      exiting={EXITING}
+      style={[styles.container, { paddingTop: insets.top + TOP_GAP }]}
+    >
+      <Animated.View
+        style={[styles.panel, { backgroundColor: colors.surface, paddingBottom }, dragStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
+            <OverlayTitle title={title} maxLineCount={3} />
+            {subtitle !== undefined && (
+              <Text variant="detail" color="onSurfaceVariant" numberOfLines={3}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+        </GestureDetector>
+        {hasOwnScrollView ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -125,8 +128,14 @@ export function MenuRow(props: RowProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  frame: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 640 },
-  panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 640,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   header: { gap: 1, paddingHorizontal: spacing.margin, paddingBottom: 14 },
   handle: {
     alignSelf: 'center',

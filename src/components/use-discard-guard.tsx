@@ -29,7 +29,7 @@ export function useDiscardGuard(hasEdits: boolean) {
     <ConfirmDialog
       isVisible
       title="Discard changes?"
-      message="What you changed here has not been saved."
+      message="They haven’t been saved yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -3,19 +3,10 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
 import { flushPromises, renderApp } from '../../../test/render-app';
+import { enterText, pressButton } from '../../../test/screen-actions';
 import { getItems } from '../../db/item-queries';
 import { createList, getList, getLists, updateList } from '../../db/lists';
 import { copyToTemplate } from '../../db/templates';
-
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await flushPromises();
-}
-
-async function enterName(name) {
-  fireEvent.changeText(screen.getByLabelText('List name'), name);
-  await flushPromises();
-}
 
 async function openNewList(device?) {
   const renderedDevice = await renderApp(device);
@@ -33,7 +24,7 @@ async function openEditList(device) {
 describe('New list', () => {
   it('saves the cleaned name and the colour', async () => {
     const { store } = await openNewList();
-    await enterName('  Weekly   shop ');
+    await enterText('List name', '  Weekly   shop ');
     await userEvent.press(screen.getByRole('radio', { name: 'Green' }));
 
     await pressButton('Save');
@@ -43,7 +34,7 @@ describe('New list', () => {
 
   it('opens the saved list', async () => {
     await openNewList();
-    await enterName('Weekly shop');
+    await enterText('List name', 'Weekly shop');
 
     await pressButton('Save');
 
@@ -61,7 +52,7 @@ describe('New list', () => {
 
   it('refuses a blank name', async () => {
     await openNewList();
-    await enterName('   ');
+    await enterText('List name', '   ');
 
     await pressButton('Save');
 
@@ -70,7 +61,7 @@ describe('New list', () => {
 
   it('keeps an over-long name, and states the limit', async () => {
     const { store } = await openNewList();
-    await enterName('a'.repeat(61));
+    await enterText('List name', 'a'.repeat(61));
 
     await pressButton('Save');
 
@@ -81,7 +72,7 @@ describe('New list', () => {
 
   it('creates one list on a double tap', async () => {
     const { store } = await openNewList();
-    await enterName('Weekly shop');
+    await enterText('List name', 'Weekly shop');
 
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
@@ -92,7 +83,7 @@ describe('New list', () => {
 
   it('keeps the name when the write fails', async () => {
     const { store } = await openNewList();
-    await enterName('Weekly shop');
+    await enterText('List name', 'Weekly shop');
     jest.spyOn(store.database, 'transaction').mockImplementationOnce(() => {
       throw new Error('database or disk is full');
     });
@@ -113,7 +104,7 @@ describe('New list', () => {
 
   it('keeps the name when the user declines to discard it', async () => {
     await openNewList();
-    await enterName('Weekly shop');
+    await enterText('List name', 'Weekly shop');
     await pressButton('Close');
 
     await pressButton('Keep editing');
@@ -123,7 +114,7 @@ describe('New list', () => {
 
   it('closes when the user discards the name', async () => {
     await openNewList();
-    await enterName('Weekly shop');
+    await enterText('List name', 'Weekly shop');
     await pressButton('Close');
 
     await pressButton('Discard');
@@ -157,7 +148,7 @@ describe('New list with a template', () => {
 
   it('keeps a name that the user typed', async () => {
     await openWithTemplate();
-    await enterName('Lisbon');
+    await enterText('List name', 'Lisbon');
 
     await chooseTemplate();
 
@@ -169,7 +160,7 @@ describe('Edit list', () => {
   it('shows the new name in the list after saving', async () => {
     const { owner } = await createSharedList();
     await openEditList(owner);
-    await enterName('Big shop');
+    await enterText('List name', 'Big shop');
 
     await pressButton('Save');
 
@@ -203,7 +194,7 @@ describe('Edit list', () => {
   it('returns to Lists after a confirmed deletion, despite unsaved edits', async () => {
     const { owner } = await createSharedList();
     await openEditList(owner);
-    await enterName('Big shop');
+    await enterText('List name', 'Big shop');
     await pressButton('Delete list');
 
     await pressButton('Delete');

@@ -33,7 +33,7 @@ export function ListFormScreen({
           control={form.control}
           name="name"
           label="List name"
-          placeholder="Shopping, chores, a trip…"
+          placeholder="e.g. Weekly shop"
           lengthLimit={MAX_LIST_NAME_LENGTH}
           autoFocus={hasAutoFocus}
           returnKeyType="done"

@@ -1,8 +1,9 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
-import { flushPromises, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/screen-actions';
 import { addItems, completeItem } from '../../db/items';
 import { createList } from '../../db/lists';
 
@@ -25,8 +26,7 @@ describe('without lists', () => {
   ])('leads from "%s" to the field "%s"', async (buttonName, fieldName) => {
     await renderApp();
 
-    await userEvent.press(screen.getByRole('button', { name: buttonName }));
-    await flushPromises();
+    await pressButton(buttonName);
 
     expect(screen.getByLabelText(fieldName)).toBeOnTheScreen();
   });

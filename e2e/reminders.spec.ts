@@ -151,6 +151,18 @@ for (const screen of [REGULAR_SCREEN, SMALL_SCREEN]) {
     expect(Math.min(...chipSizes)).toBeGreaterThanOrEqual(44);
   });
 
+  test(`weekday chips form two rows at 200% text and a width of ${width}`, async ({ page }) => {
+    await emulateScreen(page, screen);
+    await enableReminder(page, 'Weekly shop');
+
+    await emulateTextScale(page, 2);
+
+    const chipTops = await page
+      .getByRole('checkbox')
+      .evaluateAll((chips) => chips.map((chip) => chip.getBoundingClientRect().top));
+    expect(new Set(chipTops).size).toBe(2);
+  });
+
   test(`nothing is clipped at 200% text and a width of ${width}`, async ({ device, page }) => {
     await device.setStorageItem('dev.notificationPermission', 'denied');
     await emulateScreen(page, screen);

@@ -69,8 +69,8 @@ test('reminders beyond the capacity', async ({ device, page, capture }) => {
     await returnToLists(page);
   }
   await enableReminder(page, 'Medicines');
-  await expect(getVisibleText(page, 'The next 64 of 70 reminders are set')).toBeVisible();
-  await capture(page, 'reminders-over-capacity');
+  const prepare = () => getVisibleText(page, '64 of 70 reminders are set').scrollIntoViewIfNeeded();
+  await capture(page, 'reminders-over-capacity', { prepare });
 });
 
 test('reminder on Android with a 12-hour clock and a long name', async ({

@@ -12,6 +12,7 @@ import { Card, Divider } from '../card';
 import { Row } from '../row';
 import { SectionHeader } from '../section-header';
 import { Tile } from '../tile';
+import { ReminderCapacityBanner } from './reminder-capacity-banner';
 import { ReminderStatusBanner } from './reminder-status-banner';
 
 /** Lists the enabled reminders of all lists. */
@@ -32,6 +33,7 @@ export function ReminderSettingsSection() {
           </Fragment>
         ))}
       </Card>
+      {reminders.length > 0 && <ReminderCapacityBanner />}
     </>
   );
 }

@@ -2,10 +2,10 @@ import { useRuntime } from '../../providers/runtime-context';
 import { useIsPermissionMissing, useReminderStatus } from '../../providers/use-reminders';
 import { Banner } from '../banner';
 
-/** Explains why enabled reminders are not all scheduled. Renders nothing when they are. */
+/** Reports a missing permission or a failed update, with its remedy. Otherwise renders nothing. */
 export function ReminderStatusBanner() {
   const { reminders, services } = useRuntime();
-  const { permission, lastError, omittedCount } = useReminderStatus();
+  const { permission, lastError } = useReminderStatus();
   const isPermissionMissing = useIsPermissionMissing();
 
   // The system's settings offer no switch for an app that has never prompted.
@@ -39,16 +39,6 @@ export function ReminderStatusBanner() {
         title="Couldn’t update your reminders"
         message="Your choices are saved, and Tickback will keep trying."
         action={{ label: 'Try again', onPress: () => reminders.reconcile() }}
-      />
-    );
-  }
-  if (omittedCount > 0) {
-    const { capacity } = services.notifier;
-    return (
-      <Banner
-        icon="information-outline"
-        title={`The next ${capacity} of ${capacity + omittedCount} reminders are set`}
-        message="That’s all this phone can hold. Every list gets its next one, and the rest are added when you open Tickback."
       />
     );
   }

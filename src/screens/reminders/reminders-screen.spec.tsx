@@ -152,7 +152,7 @@ describe('an enabled reminder', () => {
 
     await press('radio', 'Every day');
 
-    expect(screen.getByText('The next 5 of 7 reminders are set')).toBeOnTheScreen();
+    expect(screen.getByText('5 of 7 reminders are set')).toBeOnTheScreen();
   });
 });
 
@@ -198,6 +198,7 @@ it('previews the count at the next firing, with the items that are back by then'
   await openReminders();
 
   expect(screen.getByText('Weekly shop: 2 open items')).toBeOnTheScreen();
+  expect(screen.getByText(/^Includes 1 repeating item /)).toBeOnTheScreen();
 });
 
 it('lets a member set a reminder', async () => {

@@ -1,6 +1,7 @@
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { ListIllustration } from '../../components/list-illustration';
+import { ReminderCapacityBanner } from '../../components/reminders/reminder-capacity-banner';
 import { ReminderStatusBanner } from '../../components/reminders/reminder-status-banner';
 import { ScrollScreen } from '../../components/screen';
 import { SectionHeader } from '../../components/section-header';
@@ -61,6 +62,7 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>) {
               onChange={(weekdays) => update({ weekdays })}
             />
             <TimeCard schedule={reminder} onChange={(time) => update({ time })} />
+            <ReminderCapacityBanner />
             <SectionHeader title="Preview" />
             <NotificationPreview list={list} time={reminder.time} />
             <ExactAlarmCard />
@@ -69,7 +71,7 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>) {
           <EmptyState
             illustration={<ListIllustration icon="bell-ring-outline" />}
             title="Keep this list in mind"
-            message="Turn on Remind me, then pick the days and the time. You’ll see how many items are open, even offline."
+            message="Get a notification of what’s still open, on the days and at the time you choose."
           />
         )}
       </ScrollScreen>

@@ -9,7 +9,7 @@ import type { ReminderSchedule } from '../../domain/reminder';
 import { getEarliestFiringTime, toEpochTime } from '../../domain/reminder-time';
 import { useRuntime } from '../../providers/runtime-context';
 import { useQuery } from '../../providers/use-query';
-import { useIsPermissionMissing } from '../../providers/use-reminders';
+import { useIsPermissionMissing, useReminderStatus } from '../../providers/use-reminders';
 import { spacing } from '../../theme/metrics';
 
 /** The time is large already, and beyond this scale "10:00 AM" is wider than a small screen. */
@@ -24,9 +24,9 @@ export function TimeCard({ schedule, onChange }: TimeCardProps) {
   const { TimePicker } = useRuntime().services;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const nextFiringLabel = useQuery('reminders', formatNextFiring, schedule);
-  const isPermissionMissing = useIsPermissionMissing();
+  const problemLabel = useProblemLabel();
   const timeLabel = formatTime(toEpochTime(schedule.time));
-  const statusLabel = isPermissionMissing ? 'Paused while notifications are off' : nextFiringLabel;
+  const statusLabel = problemLabel ?? nextFiringLabel;
 
   return (
     <>
@@ -43,7 +43,7 @@ export function TimeCard({ schedule, onChange }: TimeCardProps) {
         </Text>
         <Text
           variant="detailMedium"
-          color={isPermissionMissing ? 'onSurfaceVariant' : 'primary'}
+          color={problemLabel === null ? 'primary' : 'onSurfaceVariant'}
           isCentered
         >
           {statusLabel}
@@ -57,6 +57,16 @@ export function TimeCard({ schedule, onChange }: TimeCardProps) {
       />
     </>
   );
+}
+
+/** Returns null unless the next firing is in doubt. */
+function useProblemLabel(): string | null {
+  const isPermissionMissing = useIsPermissionMissing();
+  const { lastError } = useReminderStatus();
+  if (isPermissionMissing) {
+    return 'Paused while notifications are off';
+  }
+  return lastError === null ? null : 'Not confirmed yet';
 }
 
 function formatNextFiring(store: Store, schedule: ReminderSchedule): string {

@@ -19,6 +19,7 @@ import { useTheme } from '../../theme/theme';
 const WEEKDAY_GROUPS = [ALL_WEEKDAYS.slice(0, 4), ALL_WEEKDAYS.slice(4)];
 
 const CARD_PADDING = 8;
+const CHIP_GAP = 4;
 /** Separates the drawn chips where their touch targets adjoin. */
 const CHIP_INSET = 1;
 
@@ -67,7 +68,7 @@ function getChipGap(windowWidth: number): number {
   const rowWidth = windowWidth - 2 * (spacing.margin + size.border + CARD_PADDING);
   const freeWidth = rowWidth - ALL_WEEKDAYS.length * size.touchTarget;
   const fittingGap = Math.floor(freeWidth / (ALL_WEEKDAYS.length - 1));
-  return fittingGap < 0 ? spacing.controlGap : Math.min(fittingGap, spacing.controlGap);
+  return fittingGap < 0 ? CHIP_GAP : Math.min(fittingGap, CHIP_GAP);
 }
 
 interface WeekdayChipProps {
@@ -103,16 +104,17 @@ const styles = StyleSheet.create({
     paddingTop: spacing.margin,
     paddingBottom: 10,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', maxWidth: '100%' },
-  weekdayRow: { rowGap: spacing.rowGap },
-  presetRow: { columnGap: spacing.rowGap },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  weekdayRow: { rowGap: CHIP_GAP, maxWidth: '100%' },
+  // The negative margin keeps the three presets on one row at a width of 320.
+  presetRow: { gap: spacing.rowGap, marginHorizontal: -CARD_PADDING / 2 },
   target: { padding: CHIP_INSET },
   chip: {
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: size.touchTarget - 2 * CHIP_INSET,
     minHeight: size.touchTarget - 2 * CHIP_INSET,
-    padding: 6,
+    padding: 5,
     borderRadius: radius.pill,
   },
 });

@@ -1,0 +1,91 @@
+import { expect, type Page } from '@playwright/test';
+import type { Sql } from 'postgres';
+
+import type { CaughtMail } from '../../dev/mail-catcher';
+import { STORAGE_KEYS } from '../../dev/storage-keys';
+import type { Device } from './device';
+import { getButton, getTextbox, joinList, openList, openTab, shareList } from './flows';
+
+export const WEEKLY_SHOP_SEED = {
+  displayName: 'Maya',
+  lists: [{ name: 'Weekly shop', color: 'green', items: ['Milk', 'Bread'] }],
+};
+
+/** Returns the devices of Maya, the owner, and Tom, both showing "Weekly shop". */
+export async function openSharedList(openDevice) {
+  const owner: Device = await openDevice({ seed: WEEKLY_SHOP_SEED });
+  const member: Device = await openDevice({ seed: { displayName: 'Tom' } });
+  await openList(owner.page, 'Weekly shop');
+  const code = await shareList(owner.page);
+  await joinList(member.page, code);
+  return { owner, member, code };
+}
+
+/** Goes from Lists to Join with code, and submits `code`. */
+export async function submitInviteCode(page: Page, code: string): Promise<void> {
+  await getButton(page, 'Join with code').first().click();
+  await getTextbox(page, 'Invite code').fill(code);
+  await getButton(page, 'Join').click();
+}
+
+export async function openLinkEmail(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: 'Link e-mail' }).click();
+}
+
+export async function submitAddress(page: Page, address: string): Promise<void> {
+  await getTextbox(page, 'E-mail').fill(address);
+  await getButton(page, 'Send code').click();
+}
+
+export async function submitConfirmationCode(page: Page, code: string): Promise<void> {
+  await getTextbox(page, 'Confirmation code').fill(code);
+  await getButton(page, 'Confirm').click();
+}
+
+export function readConfirmationCode(mail: CaughtMail): string {
+  return /^[A-Z2-9]{8}$/m.exec(mail.text)[0];
+}
+
+/** Goes from the address form to the success message. */
+export async function confirmAddress(page: Page, mailbox, address: string): Promise<void> {
+  await submitAddress(page, address);
+  await submitConfirmationCode(page, readConfirmationCode(await mailbox.takeMail(address)));
+  await expect(getButton(page, 'Done')).toBeVisible();
+}
+
+/** Links `address` from any tab, and ends on Lists. */
+export async function linkEmail(page: Page, mailbox, address: string): Promise<void> {
+  await openLinkEmail(page);
+  await confirmAddress(page, mailbox, address);
+  await getButton(page, 'Done').click();
+  await openTab(page, 'Lists');
+}
+
+/** Relaunches the device with an expired access token and a refresh token that the server refuses. */
+export async function revokeSession(device: Device, sql: Sql): Promise<void> {
+  const tokens = await device.getTokens();
+  await sql`delete from refresh_tokens where user_id = ${tokens.userId}`;
+  await device.setStorageItem(
+    STORAGE_KEYS.tokens,
+    JSON.stringify({ ...tokens, accessToken: 'expired' }),
+  );
+  await device.launch();
+  await expect(getButton(device.page, 'Reconnect')).toBeVisible();
+}
+
+/** Answers the page's requests to `urlPattern` with an API error. */
+export async function failRequests(
+  page: Page,
+  urlPattern: string,
+  status: number,
+  errorCode: string,
+) {
+  const json = { statusCode: status, errorCode, message: errorCode };
+  await page.route(urlPattern, (route) => route.fulfill({ status, json }));
+}
+
+/** Leaves the page's requests to `urlPattern` unanswered. */
+export async function stallRequests(page: Page, urlPattern: string): Promise<void> {
+  await page.route(urlPattern, () => {});
+}

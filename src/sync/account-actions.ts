@@ -56,7 +56,7 @@ export class AccountActions {
 
   /** Ends a pause by uploading the lists and templates, as copies, to a new account. */
   continueOnNewAccount(): Promise<AccountResult> {
-    const { store, session } = this.dependencies;
+    const { session } = this.dependencies;
     return runAction(this.dependencies, {}, async (synchronize) => {
       const { userId } = await session.openAccount();
       this.resumeOnAccount(userId, true);

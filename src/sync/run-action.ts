@@ -17,18 +17,23 @@ export interface ActionDependencies {
  * Runs `action` between sync cycles, and never rejects. An API error resolves to its entry in
  * `errorResults`, and any other error to an `ActionFailure`.
  */
-export async function runAction<const Result, ErrorResult>(
+export async function runAction<
+  const Result,
+  ErrorResults extends Partial<Record<ErrorCode, object>>,
+>(
   { engine, isConnected }: ActionDependencies,
-  errorResults: Partial<Record<ErrorCode, ErrorResult>>,
+  errorResults: ErrorResults,
   action: (synchronize: Synchronize) => Promise<Result>,
-): Promise<Result | ErrorResult | ActionFailure> {
+): Promise<Result | ErrorResults[keyof ErrorResults] | ActionFailure> {
   if (!isConnected.get()) {
     return { status: 'offline' };
   }
   try {
     return await engine.runExclusive(action);
   } catch (error) {
-    const errorResult = error instanceof ApiError && errorResults[error.errorCode as ErrorCode];
-    return errorResult || toActionFailure(error);
+    if (error instanceof ApiError && error.errorCode in errorResults) {
+      return errorResults[error.errorCode as keyof ErrorResults];
+    }
+    return toActionFailure(error);
   }
 }

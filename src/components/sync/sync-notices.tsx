@@ -39,6 +39,7 @@ function LostTextDialog() {
   return (
     <ConfirmDialog
       isVisible
+      isAnswerRequired
       {...describeLostText(losses)}
       confirmLabel="Restore"
       cancelLabel="Discard"

@@ -4,15 +4,11 @@ import { Linking } from 'react-native';
 import type { TestDevice } from './create-test-device';
 import { createErrorResponse } from './fakes/fake-server';
 import { flushPromises, renderApp } from './render-app';
+import { pressButton } from './screen-actions';
 import { interceptOnce } from './sync-helpers';
 
 export function getButton(name) {
   return screen.getByRole('button', { name });
-}
-
-export async function pressButton(name) {
-  await userEvent.press(getButton(name));
-  await flushPromises();
 }
 
 /** Delivers both presses before the next render. */
@@ -22,11 +18,6 @@ export async function pressButtonTwice(name) {
     fireEvent.press(button);
     fireEvent.press(button);
   });
-}
-
-export async function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushPromises();
 }
 
 export async function setConnected(device: TestDevice, isConnected: boolean) {

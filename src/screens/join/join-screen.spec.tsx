@@ -5,13 +5,12 @@ import { createDeviceWithList } from '../../../test/account-helpers';
 import { createTestDevice } from '../../../test/create-test-device';
 import { DAY_MS } from '../../../test/fakes/fake-clock';
 import { flushPromises, renderApp } from '../../../test/render-app';
+import { enterText, pressButton } from '../../../test/screen-actions';
 import {
   countRequests,
-  enterText,
   failOnce,
   getButton,
   openLink,
-  pressButton,
   pressButtonTwice,
   setConnected,
 } from '../../../test/sharing-helpers';

@@ -4,13 +4,12 @@ import { createDeviceWithList, EMAIL, linkEmail, requestCode } from '../../../te
 import { createTestDevice } from '../../../test/create-test-device';
 import { MINUTE_MS } from '../../../test/fakes/fake-clock';
 import { renderApp } from '../../../test/render-app';
+import { enterText, pressButton } from '../../../test/screen-actions';
 import {
-  enterText,
   failOnce,
   getButton,
   openLink,
   openSettings,
-  pressButton,
   pressButtonTwice,
   setConnected,
 } from '../../../test/sharing-helpers';

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
+import { pressButton } from '../../../test/screen-actions';
 import {
   countRequests,
   failOnce,
   openListScreen,
-  pressButton,
   pressButtonTwice,
   setConnected,
 } from '../../../test/sharing-helpers';

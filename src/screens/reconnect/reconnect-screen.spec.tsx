@@ -7,13 +7,8 @@ import {
   linkEmail,
 } from '../../../test/account-helpers';
 import { renderApp } from '../../../test/render-app';
-import {
-  enterText,
-  getButton,
-  pressButton,
-  pressButtonTwice,
-  setConnected,
-} from '../../../test/sharing-helpers';
+import { enterText, pressButton } from '../../../test/screen-actions';
+import { getButton, pressButtonTwice, setConnected } from '../../../test/sharing-helpers';
 
 async function openReconnect({ hasEmail = false } = {}) {
   const { device, server } = await createDeviceWithList('Weekly shop');

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
+import { enterText, pressButton } from '../../../test/screen-actions';
 import {
   countRequests,
-  enterText,
   failOnce,
   getButton,
   openSettings,
-  pressButton,
   pressButtonTwice,
   setConnected,
 } from '../../../test/sharing-helpers';

@@ -20,7 +20,7 @@ const PLACEHOLDERS = {
   loading: { ...INVITATION, icon: null, caption: 'Making a code…' },
   offline: {
     title: 'Connect to create a code',
-    message: 'It will appear here as soon as you’re back online.',
+    message: 'Inviting needs a connection.\nThe list itself works offline.',
     icon: 'cloud-off-outline',
     caption: 'You’re offline',
   },

@@ -37,7 +37,7 @@ export function InviteSection({ list, onBeforeShare }: InviteSectionProps) {
   const needsFirstCode = !hadInvite && isConnected && !needsReconnect;
   useEffect(() => {
     if (needsFirstCode) {
-      void run(() => sharing.createInvite(list.id));
+      void run(() => sharing.ensureInvite(list.id));
     }
   }, [needsFirstCode, run, sharing, list.id]);
 

@@ -4,13 +4,12 @@ import * as Clipboard from 'expo-clipboard';
 import { createDeviceWithList, linkEmail } from '../../../test/account-helpers';
 import { createSharedList } from '../../../test/create-shared-list';
 import { DAY_MS } from '../../../test/fakes/fake-clock';
+import { enterText, pressButton } from '../../../test/screen-actions';
 import {
   countRequests,
-  enterText,
   failOnce,
   getButton,
   openListScreen,
-  pressButton,
   pressButtonTwice,
   setConnected,
 } from '../../../test/sharing-helpers';

@@ -11,13 +11,14 @@ import { useTheme } from '../../theme/theme';
 import { typography } from '../../theme/typography';
 import { ChipButton } from '../chip';
 import { Icon } from '../icon';
+import { IconButton } from '../icon-button';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { useAnnouncement } from '../use-announcement';
 import { useCaptureText, type CaptureHandlers } from './use-capture-text';
 
 const BORDER_WIDTH = 2;
-const MAX_INPUT_HEIGHT = 112;
+const MAX_INPUT_HEIGHT = 100;
 
 export interface CaptureFieldHandle {
   /** Submits the typed text, as Return does. Returns whether the field is empty afterwards. */
@@ -87,6 +88,9 @@ export function CaptureField({
           selectionHandleColor={colors.primary}
           style={[typography.input, styles.input, { color: colors.onSurface }]}
         />
+        {(hasError || items.length > 1) && (
+          <IconButton icon="close" label="Clear text" onPress={capture.clear} />
+        )}
         {items.length > 0 && (
           <Touchable aria-label="Add" onPress={() => capture.submit()} style={styles.addTarget}>
             <View style={[styles.addButton, { backgroundColor: colors.primary }]}>
@@ -149,8 +153,10 @@ const styles = StyleSheet.create({
     flex: 1,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: 12,
-    paddingTop: 12,
-    paddingBottom: 12,
+    // A margin, because padding would scroll with long text.
+    marginVertical: 12,
+    paddingTop: 0,
+    paddingBottom: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -16,8 +16,9 @@ import { useRowDrag } from './use-row-drag';
 import { DONE_HEADER_ID, useRowIds } from './use-row-ids';
 import { useScrollToRow } from './use-scroll-to-row';
 
-/** In viewport heights. A dragged row must stay inside the window while the list auto-scrolls. */
-const WINDOW_SIZE = { idle: 3, dragging: 101 };
+/** The rendered window, in viewport heights. */
+const WINDOW_SIZE = 3;
+const MIN_ROWS_PER_VIEWPORT = 4;
 
 export interface ItemListHandle {
   scrollToItem(itemId: string): void;
@@ -34,9 +35,9 @@ export function ItemList({ listId, ref }: ItemListProps) {
   const [rowIds, freezeControls] = useFrozenValue(useRowIds(listId, isDoneExpanded));
   const [layouts] = useState(() => new RowLayouts());
   const actions = useRowActions(listId, freezeControls);
-  const { isDragging, dragProps } = useRowDrag(listId, rowIds, freezeControls);
+  const { drag, dragProps } = useRowDrag(listId, rowIds, freezeControls);
   const { listRef, scrollToRow, scrollToTarget } = useScrollToRow(rowIds);
-  const refreshControl = usePullToRefresh(!isDragging);
+  const refreshControl = usePullToRefresh(drag === null);
   const { listStyle, contentStyle } = useListStyles();
 
   useImperativeHandle(ref, () => ({
@@ -66,12 +67,11 @@ export function ItemList({ listId, ref }: ItemListProps) {
     <ReorderableList
       ref={listRef}
       data={rowIds}
-      keyExtractor={getRowKey}
       renderItem={renderRow}
       getItemLayout={layouts.getItemLayout}
       ListEmptyComponent={rowIds.length === 0 ? <NoItemsState listId={listId} /> : null}
       initialNumToRender={12}
-      windowSize={isDragging ? WINDOW_SIZE.dragging : WINDOW_SIZE.idle}
+      windowSize={getWindowSize(drag ? Math.abs(drag.to - drag.from) : 0)}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={scrollToTarget}
@@ -82,8 +82,9 @@ export function ItemList({ listId, ref }: ItemListProps) {
   );
 }
 
-function getRowKey(rowId: string): string {
-  return rowId;
+/** The window grows during auto-scroll, because the dragged row would vanish outside it. */
+function getWindowSize(dragRowDistance: number): number {
+  return WINDOW_SIZE + 2 * Math.floor(dragRowDistance / MIN_ROWS_PER_VIEWPORT);
 }
 
 /** The list ends above the keyboard, and its last row scrolls clear of a toast and the home bar. */

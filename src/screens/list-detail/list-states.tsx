@@ -15,7 +15,7 @@ export function NoItemsState({ listId }: { listId: string }) {
       <EmptyState
         illustration={<ListIllustration checkedCount={0} />}
         title="Nothing here yet"
-        message="Type an item above, or paste a whole list. End with “every 3 days” to make it repeat."
+        message="Type an item, or paste a whole list. Add “every 3 days” to repeat it."
       />
       <TemplateSuggestions listId={listId} />
     </View>
@@ -32,7 +32,7 @@ export function AllDoneState({ listId }: { listId: string }) {
         message={
           reactivateAt === null
             ? 'Add something new, or use Untick all in the menu to start again.'
-            : 'Repeating items come back by themselves.'
+            : 'Repeating items will come back.'
         }
       />
     </View>

@@ -76,6 +76,24 @@ describe('quick add', () => {
     expect(screen.getByText('201/200')).toBeOnTheScreen();
   });
 
+  it('clears refused text with one tap', async () => {
+    await renderListDetail();
+    enterText('a'.repeat(201));
+
+    await pressButton('Clear text');
+
+    expect(getField()).toHaveDisplayValue('');
+  });
+
+  it('asks before leaving with text that was not added', async () => {
+    await renderListDetail();
+    enterText('Milk');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('keeps the text and says why at 500 active items', async () => {
     await renderListDetail({ active: createTitles(500) });
 

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/banner';
@@ -6,6 +6,7 @@ import { CaptureField } from '../../components/capture/capture-field';
 import { Chip, ChipButton } from '../../components/chip';
 import { showToast } from '../../components/toast';
 import { tryWrite } from '../../components/try-write';
+import { useDiscardGuard } from '../../components/use-discard-guard';
 import { getActiveItemCount } from '../../db/item-queries';
 import { findTitleMatches } from '../../db/item-search';
 import { addItems, deleteItems, reopenItemAsLast } from '../../db/items';
@@ -28,6 +29,8 @@ interface QuickAddProps {
 /** The capture field of a list, with the list's own suggestions. */
 export function QuickAdd({ listId, autoFocus, onItemAdded }: QuickAddProps) {
   const store = useStore();
+  const [hasText, setHasText] = useState(false);
+  const { discardDialog } = useDiscardGuard(hasText);
 
   function confirmAddition(itemIds: string[]) {
     const message = `Added ${formatCount(itemIds.length, 'item')}`;
@@ -56,6 +59,7 @@ export function QuickAdd({ listId, autoFocus, onItemAdded }: QuickAddProps) {
         label="Add an item"
         autoFocus={autoFocus}
         onSubmit={submitItems}
+        onChangeText={(text) => setHasText(text.trim() !== '')}
         renderHints={(title, clear) => (
           <TitleHints
             listId={listId}
@@ -64,6 +68,7 @@ export function QuickAdd({ listId, autoFocus, onItemAdded }: QuickAddProps) {
           />
         )}
       />
+      {discardDialog}
     </View>
   );
 }
@@ -88,7 +93,7 @@ function TitleHints({ listId, title, onSelect }: TitleHintsProps) {
           icon="information-outline"
           tone="neutral"
           title="This list is full"
-          message={`It has room for ${MAX_ACTIVE_ITEM_COUNT}. Tick or delete an item to add this one.`}
+          message={`The limit is ${MAX_ACTIVE_ITEM_COUNT} items. Tick or delete one to make room.`}
         />
       </View>
     );

@@ -1,10 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import type {
-  ReorderableListDragEndEvent,
-  ReorderableListReorderEvent,
-} from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { tryWrite } from '../../components/try-write';
@@ -13,57 +9,83 @@ import { useStore } from '../../providers/runtime-context';
 import type { FreezeControls } from './use-frozen-value';
 
 export const LONG_PRESS_DELAY_MS = 350;
+/** After a row's long press, so that any earlier movement scrolls or swipes. */
+const PAN_DELAY_MS = LONG_PRESS_DELAY_MS + 100;
+/** Well beyond the list's drop animation. */
+const DROP_TIMEOUT_MS = 600;
+
+interface Drag {
+  from: number;
+  to: number;
+}
 
 /**
- * Returns the drag props of the reorderable list. The rows are frozen during a drag, so that a
- * pull cannot move them under the finger.
+ * Returns the drag in progress and the drag props of the reorderable list. The rows are frozen
+ * during a drag, so that a pull cannot move them under the finger.
  */
 export function useRowDrag(listId: string, rowIds: string[], freezeControls: FreezeControls) {
   const store = useStore();
-  const [isDragging, setIsDragging] = useState(false);
-  // It activates just after a row's long press, which leaves earlier movement to scroll and swipe.
-  const [panGesture] = useState(() =>
-    Gesture.Pan().activateAfterLongPress(LONG_PRESS_DELAY_MS + 20),
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const [keyVersion, setKeyVersion] = useState(0);
+  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
+  const dropTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(dropTimer.current), []);
+
+  const startDrag = useCallback(
+    ({ index }: { index: number }) => {
+      freezeControls.freeze();
+      setDrag({ from: index, to: index });
+      void impactAsync(ImpactFeedbackStyle.Medium);
+    },
+    [freezeControls],
   );
 
-  const startDrag = useCallback(() => {
-    freezeControls.freeze();
-    setIsDragging(true);
-    void impactAsync(ImpactFeedbackStyle.Medium);
-  }, [freezeControls]);
+  const updateDrag = useCallback(({ index }: { index: number }) => {
+    setDrag((current) => current && { from: current.from, to: index });
+  }, []);
 
-  const endDrag = useCallback(() => {
+  const finishDrag = useCallback(() => {
+    clearTimeout(dropTimer.current);
     freezeControls.unfreeze();
-    setIsDragging(false);
+    setDrag(null);
   }, [freezeControls]);
 
-  const onDragStart = useCallback(() => {
-    'worklet';
-    scheduleOnRN(startDrag);
-  }, [startDrag]);
-
-  const onDragEnd = useCallback(
-    ({ from, to }: ReorderableListDragEndEvent) => {
-      'worklet';
-      // Otherwise `onReorder` follows, after the drop animation.
-      if (from === to) {
-        scheduleOnRN(endDrag);
-      }
-    },
-    [endDrag],
-  );
-
-  const onReorder = useCallback(
-    ({ from, to }: ReorderableListReorderEvent) => {
+  const dropRow = useCallback(
+    ({ from, to }: Drag) => {
       const itemId = rowIds[from];
-      if (itemId !== undefined) {
-        const precedingIds = rowIds.filter((id) => id !== itemId).slice(0, to);
-        tryWrite(() => moveItemBelow(store, listId, itemId, precedingIds));
+      if (from === to || itemId === undefined) {
+        return finishDrag();
       }
-      endDrag();
+      const precedingIds = rowIds.filter((id) => id !== itemId).slice(0, to);
+      tryWrite(() => moveItemBelow(store, listId, itemId, precedingIds));
+      // When a row is released exactly on its target, the list omits `onReorder` and leaves its
+      // cells translated. New keys reset them.
+      dropTimer.current = setTimeout(() => {
+        setKeyVersion((version) => version + 1);
+        finishDrag();
+      }, DROP_TIMEOUT_MS);
     },
-    [store, listId, rowIds, endDrag],
+    [store, listId, rowIds, finishDrag],
   );
 
-  return { isDragging, dragProps: { panGesture, onDragStart, onDragEnd, onReorder } };
+  const dragProps = {
+    panGesture,
+    keyExtractor: useCallback((rowId: string) => `${rowId}:${keyVersion}`, [keyVersion]),
+    onDragStart: useWorkletHandler(startDrag),
+    onIndexChange: useWorkletHandler(updateDrag),
+    onDragEnd: useWorkletHandler(dropRow),
+    onReorder: finishDrag,
+  };
+  return { drag, dragProps };
+}
+
+/** The list calls its drag handlers on the UI thread. */
+function useWorkletHandler<Event>(handleEvent: (event: Event) => void) {
+  return useCallback(
+    (event: Event) => {
+      'worklet';
+      scheduleOnRN(handleEvent, event);
+    },
+    [handleEvent],
+  );
 }

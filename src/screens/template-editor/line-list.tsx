@@ -28,11 +28,20 @@ export const LineList = memo(function LineList({ items, draft, appendedId }: Lin
   const dragProps = useLineDrag(draft);
   const scrollProps = useScrollToEnd(appendedId);
 
+  // A pull must not remove the line whose sheet is open.
+  const openLineSheet = useCallback(
+    (itemId: string) => {
+      draft.beginEditing();
+      setEditedId(itemId);
+    },
+    [draft],
+  );
+
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<TemplateItem>) => (
-      <LineRow item={item} onEdit={setEditedId} {...lineActions} />
+      <LineRow item={item} onEdit={openLineSheet} {...lineActions} />
     ),
-    [lineActions],
+    [lineActions, openLineSheet],
   );
 
   const editedIndex = items.findIndex((item) => item.id === editedId);
@@ -43,7 +52,6 @@ export const LineList = memo(function LineList({ items, draft, appendedId }: Lin
         {...scrollProps}
         {...dragProps}
         data={items}
-        keyExtractor={getKey}
         renderItem={renderItem}
         initialNumToRender={12}
         keyboardShouldPersistTaps="handled"
@@ -63,10 +71,6 @@ export const LineList = memo(function LineList({ items, draft, appendedId }: Lin
     </>
   );
 });
-
-function getKey(item: TemplateItem): string {
-  return item.id;
-}
 
 /** A virtualized list grows as its rows are measured, so reaching the end can take several steps. */
 function useScrollToEnd(appendedId: string | null) {

@@ -8,10 +8,14 @@ import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import { LONG_PRESS_DELAY_MS } from '../../components/use-drag-reorder';
 import { formatInterval, formatRecurrence } from '../../domain/recurrence-text';
 import type { TemplateItem } from '../../domain/template';
 import { size, spacing } from '../../theme/metrics';
 import type { LineActions } from './use-line-actions';
+
+/** Without a delay, a quick tap could start a drag after the finger has lifted. */
+const HANDLE_DELAY_MS = 80;
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
@@ -37,7 +41,8 @@ export const LineRow = memo(function LineRow({ item, onEdit, moveLine, removeLin
         accessible={false}
         tabIndex={-1}
         testID="drag-handle"
-        onPressIn={startDrag}
+        delayLongPress={HANDLE_DELAY_MS}
+        onLongPress={startDrag}
         style={styles.handle}
       >
         <Icon name="drag-horizontal-variant" size={20} />
@@ -47,6 +52,7 @@ export const LineRow = memo(function LineRow({ item, onEdit, moveLine, removeLin
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={runAccessibilityAction}
         onPress={() => onEdit(item.id)}
+        delayLongPress={LONG_PRESS_DELAY_MS}
         onLongPress={startDrag}
         style={styles.content}
       >

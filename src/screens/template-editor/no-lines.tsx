@@ -20,5 +20,5 @@ export function NoLines({ hasError }: { hasError: boolean }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin },
-  hint: { alignSelf: 'center', maxWidth: 320, padding: spacing.margin },
+  hint: { alignSelf: 'center', maxWidth: 290, paddingVertical: spacing.margin },
 });

@@ -104,7 +104,7 @@ export function TemplateEditorScreen({ navigation, route }: ScreenProps<'Templat
           <Banner
             icon="information-outline"
             title="Deleted on another device"
-            message="Save to keep it as a new template."
+            message="Save to keep your version."
           />
         )}
         <FormTextField

@@ -8,6 +8,8 @@ import type { TemplateItem } from '../../domain/template';
 export interface DraftActions {
   /** Includes the edits made since the last render. */
   getItems(): TemplateItem[];
+  /** Stops following the stored items, as any edit does. */
+  beginEditing(): void;
   insertItems(newItems: TemplateItem[], index: number): void;
   replaceItem(item: TemplateItem): void;
   removeItems(itemIds: string[]): void;
@@ -41,6 +43,7 @@ export function useDraftItems(storedItems: TemplateItem[] | undefined) {
     }
     return {
       getItems,
+      beginEditing: () => setItems(getItems()),
       insertItems(newItems, index) {
         assertTemplateCapacity(getItems().length + newItems.length);
         setItems([...getItems().slice(0, index), ...newItems, ...getItems().slice(index)]);

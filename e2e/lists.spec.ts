@@ -87,6 +87,15 @@ test('dragging a sheet down closes it', async ({ page }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a tap on the backdrop closes a sheet', async ({ page }) => {
+  await createList(page, 'Weekly shop');
+  await getButton(page, 'List menu').click();
+
+  await getButton(page, 'Dismiss').tap({ position: { x: 100, y: 100 } });
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a toast closes by itself', async ({ device, page }) => {
   await device.seed(SAMPLE_SEED);
   await openList(page, 'Weekly shop');

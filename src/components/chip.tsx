@@ -35,6 +35,7 @@ export function Chip({ label, icon, tone = 'neutral' }: ChipProps) {
 
 interface ChipButtonProps extends ChipProps, Omit<TouchableProps, 'children' | 'disabled'> {
   trailingIcon?: IconName;
+  numberOfLines?: number;
   isDisabled?: boolean;
 }
 
@@ -43,6 +44,7 @@ export function ChipButton({
   label,
   icon,
   trailingIcon,
+  numberOfLines,
   tone = 'neutral',
   isDisabled,
   style,
@@ -54,7 +56,12 @@ export function ChipButton({
     <Touchable aria-label={label} disabled={isDisabled} {...props} style={[styles.target, style]}>
       <View style={[styles.chip, styles.largeChip, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} size={15} color={content} />}
-        <Text variant="secondaryMedium" color={content} style={styles.label}>
+        <Text
+          variant="secondaryMedium"
+          numberOfLines={numberOfLines}
+          color={content}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={content} />}

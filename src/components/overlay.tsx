@@ -60,14 +60,19 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
           onAccessibilityEscape={onDismiss}
           style={StyleSheet.absoluteFill}
         >
-          <Animated.View
-            entering={BACKDROP_ENTERING}
-            exiting={BACKDROP_EXITING}
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-          >
-            <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={styles.fill} />
-          </Animated.View>
-          <KeyboardAvoidingView behavior="padding" style={styles.content}>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <Animated.View
+              entering={BACKDROP_ENTERING}
+              exiting={BACKDROP_EXITING}
+              style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+            >
+              <Pressable
+                role="button"
+                aria-label="Dismiss"
+                onPress={onDismiss}
+                style={styles.fill}
+              />
+            </Animated.View>
             {children}
           </KeyboardAvoidingView>
         </View>
@@ -78,5 +83,4 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flex: 1, pointerEvents: 'box-none' },
 });

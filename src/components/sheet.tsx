@@ -74,6 +74,7 @@ function SheetPanel({
       entering={ENTERING}
       exiting={EXITING}
       style={[styles.container, { paddingTop: insets.top + TOP_GAP }]}
+      pointerEvents="box-none"
     >
       <Animated.View
         style={[styles.panel, { backgroundColor: colors.surface, paddingBottom }, dragStyle]}
@@ -127,7 +128,7 @@ export function MenuRow(props: RowProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     alignSelf: 'center',

@@ -1,3 +1,6 @@
+import { drizzle } from 'drizzle-orm/sql-js';
+import initSqlJs from 'sql.js';
+
 import {
   createDeviceWithList,
   EMAIL,
@@ -6,6 +9,7 @@ import {
   requestCode,
 } from '../../test/account-helpers';
 import { createSharedList } from '../../test/create-shared-list';
+import { createTestDevice } from '../../test/create-test-device';
 import { MINUTE_MS } from '../../test/fakes/fake-clock';
 import { createErrorResponse } from '../../test/fakes/fake-server';
 import { interceptOnce, loseResponse, PULL } from '../../test/sync-helpers';
@@ -151,6 +155,17 @@ describe('deleting the account', () => {
 
     expect(getTablesWithRows(owner)).toEqual([]);
     expect(owner.tokenStore.tokens).toBeNull();
+  });
+
+  it('leaves no deleted text in the database file', async () => {
+    const connection = new (await initSqlJs()).Database();
+    const openDatabase = async () => drizzle(connection);
+    const device = await createTestDevice({ services: { openDatabase } });
+    createList(device.store, { name: 'Weekly shop', color: null });
+
+    await device.runtime.account.deleteAccount();
+
+    expect(Buffer.from(connection.export()).includes('Weekly shop')).toBe(false);
   });
 
   it('keeps the data when the server fails', async () => {

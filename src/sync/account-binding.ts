@@ -2,7 +2,7 @@ import { SessionError } from '../api/errors';
 import type { Session } from '../api/session';
 import { getProfile } from '../db/profile';
 import type { Store } from '../db/store';
-import { bindToAccount, wipeDatabase } from '../db/sync/account-data';
+import { bindToAccount, compactDatabase, wipeDatabase } from '../db/sync/account-data';
 import { getSyncState } from '../db/sync/sync-state';
 
 // The rows and the tokens are stored separately, and either can outlive the other: the iOS keychain
@@ -42,4 +42,5 @@ export function isRefreshRefused(error: unknown): boolean {
 export async function wipeDevice(store: Store, session: Session): Promise<void> {
   wipeDatabase(store);
   await session.clearTokens();
+  compactDatabase(store);
 }

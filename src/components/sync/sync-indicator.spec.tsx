@@ -5,15 +5,13 @@ import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
 import { createErrorResponse } from '../../../test/fakes/fake-server';
 import { renderWithRuntime } from '../../../test/render-with-runtime';
-import { advanceTime, holdResponse, installFakeTimeouts, PUSH } from '../../../test/sync-helpers';
+import { advanceTime, holdResponse, PUSH } from '../../../test/sync-helpers';
 import { REQUEST_TIMEOUT_MS } from '../../api/transport';
 import { getItem } from '../../db/item-queries';
 import { completeItem } from '../../db/items';
 import { createList } from '../../db/lists';
 import { PENDING_GRACE_PERIOD_MS } from '../../providers/use-sync-phase';
 import { SyncIndicator } from './sync-indicator';
-
-installFakeTimeouts();
 
 async function renderIndicator(variant = 'card') {
   const {

@@ -5,18 +5,10 @@ import { createTestDevice } from '../../../test/create-test-device';
 import { MINUTE_MS } from '../../../test/fakes/fake-clock';
 import { createErrorResponse } from '../../../test/fakes/fake-server';
 import { renderWithRuntime } from '../../../test/render-with-runtime';
-import {
-  advanceTime,
-  getTitles,
-  holdResponse,
-  installFakeTimeouts,
-  PULL,
-} from '../../../test/sync-helpers';
+import { advanceTime, getTitles, holdResponse, PULL } from '../../../test/sync-helpers';
 import { deleteItemRow } from '../../db/item-rows';
 import { completeItem } from '../../db/items';
 import { SyncSettingsSection } from './sync-settings-section';
-
-installFakeTimeouts();
 
 async function pressSyncNow() {
   fireEvent.press(screen.getByRole('button', { name: 'Sync now' }));

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Item } from '../../domain/item';
 import type { List } from '../../domain/list';
@@ -27,6 +27,13 @@ export function wipeDatabase(store: Store): void {
     }
     store.invalidateAll();
   });
+}
+
+/** Removes deleted text from the file's free pages and the write-ahead log. Not in a transaction. */
+export function compactDatabase({ database }: Store): void {
+  database.run(sql`VACUUM`);
+  // This pragma returns a row, and stays in progress until the row is read.
+  database.all(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { durationMs } from '../src/theme/metrics';
 import { createTestDevice } from './create-test-device';
 import { seedList } from './item-factories';
 import { flushPromises, renderApp } from './render-app';
@@ -12,7 +13,7 @@ export async function openListDetail(device, name = 'Weekly shop') {
   await flushPromises();
 }
 
-/** Opens a list with the given quick-add lines on a fresh device. Requires fake timers. */
+/** Opens a list with the given quick-add lines on a fresh device. */
 export async function renderListDetail(lines) {
   const device = await createTestDevice();
   const list = seedList(device.store, lines);
@@ -20,19 +21,10 @@ export async function renderListDetail(lines) {
   return { device, store: device.store, ...list };
 }
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushPromises();
-}
-
 /** Ticks or unticks an item, and waits until its row has moved. */
 export async function toggleItem(title) {
   fireEvent.press(screen.getByRole('checkbox', { name: title }));
-  await advanceTimers(300);
-}
-
-export async function advanceTimers(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs.long));
 }
 
 export function getDisplayedTitles({ checked = false } = {}) {

@@ -3,22 +3,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSharedList } from '../../../test/create-shared-list';
 import { HOUR_MS } from '../../../test/fakes/fake-clock';
 import { getActiveTitles, seedList } from '../../../test/item-factories';
-import { flushPromises } from '../../../test/render-app';
 import {
   getDisplayedTitles,
   openListDetail,
-  pressButton,
   renderListDetail,
 } from '../../../test/render-list-detail';
+import { enterText, pressButton } from '../../../test/screen-actions';
 import { getItem, getItems } from '../../db/item-queries';
 import { deleteItem, updateItem } from '../../db/items';
-
-jest.useFakeTimers();
-
-async function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushPromises();
-}
 
 async function openActiveItem(line = 'Milk') {
   const context = await renderListDetail({ active: [line, 'Eggs'] });

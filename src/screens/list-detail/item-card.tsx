@@ -4,11 +4,11 @@ import { CheckMark } from '../../components/check-mark';
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
+import { LONG_PRESS_DELAY_MS } from '../../components/use-drag-reorder';
 import type { Item } from '../../domain/item';
 import { radius, size } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import type { RowActions } from './use-row-actions';
-import { LONG_PRESS_DELAY_MS } from './use-row-drag';
 
 const DONE_ITEM_ACTIONS = [
   { name: 'edit', label: 'Edit' },

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTitles } from '../../../test/item-factories';
-import { pressButton, renderListDetail, toggleItem } from '../../../test/render-list-detail';
+import { renderListDetail, toggleItem } from '../../../test/render-list-detail';
+import { pressButton } from '../../../test/screen-actions';
 import * as itemCard from './item-card';
-
-jest.useFakeTimers();
 
 const cardSpy = jest.spyOn(itemCard, 'ItemCard');
 

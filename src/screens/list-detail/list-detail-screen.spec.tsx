@@ -6,12 +6,10 @@ import { getActiveTitles } from '../../../test/item-factories';
 import {
   getDisplayedTitles,
   openListDetail,
-  pressButton,
   renderListDetail,
   toggleItem,
 } from '../../../test/render-list-detail';
-
-jest.useFakeTimers();
+import { pressButton } from '../../../test/screen-actions';
 
 function runAccessibilityAction(title, actionName) {
   const row = screen.getByRole('checkbox', { name: title });

@@ -1,21 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTitles, getActiveTitles } from '../../../test/item-factories';
-import {
-  getDisplayedTitles,
-  pressButton,
-  renderListDetail,
-} from '../../../test/render-list-detail';
+import { getDisplayedTitles, renderListDetail } from '../../../test/render-list-detail';
+import { pressButton } from '../../../test/screen-actions';
 import { getItem, getItemCount, getItems } from '../../db/item-queries';
 import { updateItem } from '../../db/items';
 
-jest.useFakeTimers();
-
 const getField = () => screen.getByLabelText('Add an item');
-const enterText = (text) => fireEvent.changeText(getField(), text);
+const typeText = (text) => fireEvent.changeText(getField(), text);
 
 function submitText(text) {
-  enterText(text);
+  typeText(text);
   fireEvent(getField(), 'submitEditing', { nativeEvent: { text } });
 }
 
@@ -49,9 +44,9 @@ describe('quick add', () => {
 
   it('treats a line break inside the text as Return', async () => {
     await renderListDetail();
-    enterText('Oat milk');
+    typeText('Oat milk');
 
-    enterText('Oat\n milk');
+    typeText('Oat\n milk');
 
     expect(getDisplayedTitles()).toEqual(['Oat milk']);
   });
@@ -69,7 +64,7 @@ describe('quick add', () => {
     await renderListDetail();
     const overlongLine = 'a'.repeat(201);
 
-    enterText(`Milk\n${overlongLine}\nEggs`);
+    typeText(`Milk\n${overlongLine}\nEggs`);
 
     expect(getDisplayedTitles()).toEqual(['Milk', 'Eggs']);
     expect(getField()).toHaveDisplayValue(overlongLine);
@@ -78,7 +73,7 @@ describe('quick add', () => {
 
   it('clears refused text with one tap', async () => {
     await renderListDetail();
-    enterText('a'.repeat(201));
+    typeText('a'.repeat(201));
 
     await pressButton('Clear text');
 
@@ -87,7 +82,7 @@ describe('quick add', () => {
 
   it('asks before leaving with text that was not added', async () => {
     await renderListDetail();
-    enterText('Milk');
+    typeText('Milk');
 
     await pressButton('Back');
 
@@ -105,7 +100,7 @@ describe('quick add', () => {
 
   it('sets the recurrence from a trailing interval', async () => {
     const { store, listId } = await renderListDetail();
-    enterText('Feed the fish every 2 days');
+    typeText('Feed the fish every 2 days');
     expect(screen.getByRole('button', { name: 'Every 2 days' })).toBeOnTheScreen();
 
     await pressButton('Add');
@@ -117,7 +112,7 @@ describe('quick add', () => {
 
   it('keeps the interval as text for one item after a tap on its chip', async () => {
     await renderListDetail();
-    enterText('Read One a Day every day');
+    typeText('Read One a Day every day');
 
     await pressButton('Every day');
     await pressButton('Add');
@@ -130,7 +125,7 @@ describe('quick add', () => {
     const { store, listId, doneIds } = await renderListDetail({ done: ['Café beans every week'] });
     act(() => updateItem(store, doneIds[0], { note: 'Dark roast' }));
     const doneItem = getItem(store, doneIds[0]);
-    enterText('CAFE');
+    typeText('CAFE');
 
     await pressButton('Add “Café beans” again');
 
@@ -142,7 +137,7 @@ describe('quick add', () => {
 
   it('points out an active title and still adds it', async () => {
     await renderListDetail({ active: ['Milk'] });
-    enterText('milk');
+    typeText('milk');
     expect(screen.getByText('Already on the list')).toBeOnTheScreen();
 
     await pressButton('Add');

@@ -111,6 +111,7 @@ function TitleHints({ listId, title, onSelect }: TitleHintsProps) {
           label={suggestion.title}
           aria-label={`Add ${quoteText(suggestion.title)} again`}
           icon="history"
+          numberOfLines={1}
           onPress={() => onSelect(suggestion.id)}
         />
       ))}

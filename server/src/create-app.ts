@@ -11,6 +11,8 @@ import { ApiError } from './http/api-error.js';
 import { disableCaching, setSecurityHeaders } from './http/security-headers.js';
 import { createNestLogger, createRequestLogger } from './logging/logger.js';
 
+// Longer than the app's pull interval and the usual 60 s idle timeout of a proxy.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const SOCKET_CLOSE_TIMEOUT_MS = 2000;
 const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
@@ -25,6 +27,7 @@ export async function createApp(config: Config, logger: Logger): Promise<NestExp
 
   app.set('trust proxy', config.TRUST_PROXY);
   app.disable('etag');
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.use(createRequestLogger(logger), setSecurityHeaders, disableCaching);
   if (config.CORS_ORIGINS.length > 0) {
     app.enableCors({

@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { applyMigrations } from '../src/db/apply-migrations.js';
@@ -45,18 +46,22 @@ describe('health', () => {
 });
 
 describe('shutdown', () => {
-  it('finishes a push that is in progress', async () => {
+  it('finishes a push that is in progress on a keep-alive connection', async () => {
     const stoppingServer = await startServer(database);
     const { owner, listId } = await createUserWithList(stoppingServer);
     const gate = await closeWriteGate(database, 'items');
-    const pendingPush = owner.push(buildItemCreate(listId));
+    const pendingResponse = Promise.resolve(
+      owner
+        .request('post', '/sync/push', { changes: [buildItemCreate(listId)] })
+        .agent(new Agent({ keepAlive: true })),
+    );
     await waitUntilBlocked(database, 1);
 
     const pendingShutdown = stoppingServer.app.close();
     await expect.poll(() => stoppingServer.app.getHttpServer().listening).toBe(false);
     await gate.open();
 
-    expect(await pendingPush).toEqual(['ok']);
+    expect((await pendingResponse).body.results).toMatchObject([{ status: 'ok' }]);
     await pendingShutdown;
   });
 

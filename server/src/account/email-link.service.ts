@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { requireCaller } from '../auth/require-caller.js';
 import { TokenService } from '../auth/token.service.js';
-import { Database, type Transaction } from '../db/database.js';
+import { Database } from '../db/database.js';
+import type { Transaction } from '../db/query-runner.js';
 import {
   consumeConfirmation,
   recordConfirmationAttempt,

@@ -1,5 +1,5 @@
 import { requireCaller } from '../auth/require-caller.js';
-import type { Transaction } from '../db/database.js';
+import type { Transaction } from '../db/query-runner.js';
 import { lockListsOfUsers, lockUsers } from '../db/queries/locks.js';
 import { selectMembershipsOfLists } from '../db/queries/memberships.js';
 import { selectUserAndClock } from '../db/queries/users.js';

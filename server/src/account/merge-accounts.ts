@@ -1,4 +1,4 @@
-import type { Transaction } from '../db/database.js';
+import type { Transaction } from '../db/query-runner.js';
 import {
   copyChangeResults,
   transferInviteCodes,

@@ -25,7 +25,7 @@ export function toRecurrenceColumns(recurrence: Recurrence | null) {
   return { recurrenceValue: recurrence?.value ?? null, recurrenceUnit: recurrence?.unit ?? null };
 }
 
-export function isReactivated(state: CompletionState, time: IsoTime): boolean {
+function isReactivated(state: CompletionState, time: IsoTime): boolean {
   return state.reactivateAt !== null && state.reactivateAt <= time;
 }
 

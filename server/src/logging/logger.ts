@@ -1,32 +1,25 @@
 import type { LoggerService } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { RequestHandler } from 'express';
 import { type DestinationStream, type Level, type Logger, pino } from 'pino';
-import { pinoHttp } from 'pino-http';
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
 
 /** Logs a request by its route pattern. Its URL, headers and body can hold tokens and codes. */
-export function createRequestLogger(logger: Logger) {
-  const describeRequest = (request: Request, response: Response) => ({
-    method: request.method,
-    route: (request.route as { path: string } | undefined)?.path,
-    statusCode: response.statusCode,
-  });
-  return pinoHttp<Request, Response>({
-    logger,
-    quietReqLogger: true,
-    quietResLogger: true,
-    customSuccessObject: (request, response, { responseTime }: { responseTime: number }) => ({
-      ...describeRequest(request, response),
-      responseTime,
-    }),
-    customErrorObject: (request, response, _error, { responseTime }: { responseTime: number }) => ({
-      ...describeRequest(request, response),
-      responseTime,
-    }),
-  });
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const startTime = Date.now();
+    response.on('close', () => {
+      const route = (request.route as { path: string } | undefined)?.path;
+      const { statusCode, writableEnded } = response;
+      logger.info(
+        { method: request.method, route, statusCode, durationMs: Date.now() - startTime },
+        writableEnded ? 'Request completed' : 'Request aborted',
+      );
+    });
+    next();
+  };
 }
 
 /** Sends the messages of Nest's `Logger` to pino. */

@@ -1,7 +1,7 @@
 import { CONFIRMATION_LIFETIME_MINUTES } from '../domain/codes.js';
 import { DARK_COLORS, FONT_FAMILY, LIGHT_COLORS } from '../pages/design-tokens.js';
 
-const INSTRUCTION = 'Enter this code in Tickback, on the phone where you asked for it:';
+const INSTRUCTION = 'Enter this code in Tickback on your phone:';
 const VALIDITY = `The code works once and expires in ${CONFIRMATION_LIFETIME_MINUTES} minutes.`;
 const WARNING =
   'Never give this code to anyone: it opens your lists. If you didn’t ask for it, ignore this e-mail and nothing will change.';
@@ -10,7 +10,7 @@ export function renderConfirmationMail(code: string, linkUrl: string) {
   const paragraphs = [
     INSTRUCTION,
     code,
-    `Or open this link on that phone:\n${linkUrl}`,
+    `Or open this link on your phone:\n${linkUrl}`,
     VALIDITY,
     WARNING,
   ];

@@ -1,8 +1,9 @@
 import { STYLESHEET } from './stylesheet.js';
 
-const LOGO = `<svg width="36" height="36" viewBox="0 0 36 36" aria-hidden="true">
-<rect width="36" height="36" rx="10"/>
-<path d="M27.5 18a9.5 9.5 0 1 1-3.2-7.1M25 7.4v4h-4M13.8 18.3l3 3 5.2-5.6"/>
+const LOGO = `<svg width="36" height="36" viewBox="0 0 1024 1024" aria-hidden="true">
+<rect width="1024" height="1024" rx="260"/>
+<path d="M386 520 478 612 706 324A270 270 0 1 0 764 609" fill="none" stroke-width="68"/>
+<path d="M692 600 781 516 834 628Z" stroke-width="28"/>
 </svg>`;
 
 /** Every value is inserted as HTML: pass only fixed text and codes that `parseCode` returned. */

@@ -22,7 +22,8 @@ header {
   font-size: 1.125rem; font-weight: 600;
 }
 header rect { fill: var(--primary); }
-header path { fill: none; stroke: var(--onPrimary); stroke-width: 2.2; stroke-linecap: round; stroke-linejoin: round; }
+header svg { fill: var(--onPrimary); }
+header path { stroke: var(--onPrimary); stroke-linecap: round; stroke-linejoin: round; }
 section {
   padding: 32px 20px 24px; border: 1px solid var(--outlineVariant); border-radius: 24px;
   background: var(--surface);

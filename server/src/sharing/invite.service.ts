@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { requireCaller } from '../auth/require-caller.js';
-import { Database, type Transaction } from '../db/database.js';
+import { Database } from '../db/database.js';
+import type { Transaction } from '../db/query-runner.js';
 import {
   insertInviteCode,
   revokeInviteCode,

@@ -99,4 +99,5 @@ export const pullResponseSchema = z
   .meta({ id: 'PullResponse' });
 
 export type PullQuery = z.infer<typeof pullQuerySchema>;
+export type PulledItem = z.infer<typeof itemSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;

@@ -6,14 +6,13 @@ import { selectMembershipsOfUser } from '../db/queries/memberships.js';
 import {
   type PullScope,
   selectPulledInviteCodes,
-  selectPulledItems,
+  selectPulledItemsJson,
   selectPulledLists,
   selectPulledMemberships,
   selectPulledTemplates,
 } from '../db/queries/pull.js';
 import { selectUserAndClock } from '../db/queries/users.js';
-import type { ItemRow, MembershipRow } from '../db/schema.js';
-import { isReactivated } from '../domain/recurrence.js';
+import type { MembershipRow } from '../db/schema.js';
 import { addMilliseconds, type IsoTime, TOMBSTONE_RETENTION_MS } from '../domain/time.js';
 import type { PullResponse } from './pull.schemas.js';
 
@@ -23,7 +22,8 @@ const EPOCH: IsoTime = new Date(0).toISOString();
 export class PullService {
   constructor(private readonly database: Database) {}
 
-  pullChanges(userId: string, since: IsoTime = EPOCH): Promise<PullResponse> {
+  /** Returns the JSON text of a `PullResponse`. */
+  pullChanges(userId: string, since: IsoTime = EPOCH): Promise<string> {
     return this.database.runTransaction(async (transaction) => {
       const [, , callers, callerMemberships] = await transaction.runBatch([
         lockUserForPull({ userId }),
@@ -34,25 +34,26 @@ export class PullService {
       const { now, ...user } = requireCaller(callers);
 
       const scope = getPullScope(userId, callerMemberships, since, now);
-      const [lists, memberships, items, templates, inviteCodes] = await transaction.runBatch([
-        selectPulledLists(scope),
-        selectPulledMemberships(scope),
-        selectPulledItems(scope),
-        selectPulledTemplates(scope),
-        selectPulledInviteCodes(scope),
-      ]);
+      const [lists, memberships, [items], templates, inviteCodes] =
+        await transaction.runBatchAndCommit([
+          selectPulledLists(scope),
+          selectPulledMemberships(scope),
+          selectPulledItemsJson(scope),
+          selectPulledTemplates(scope),
+          selectPulledInviteCodes(scope),
+        ]);
 
-      return {
+      const response: Omit<PullResponse, 'items'> = {
         serverTime: now,
         isSnapshot: scope.isSnapshot,
         user,
         accessibleListIds: callerMemberships.map(({ listId }) => listId),
         lists,
         memberships,
-        items: items.map((item) => toPulledItem(item, now)),
         templates,
         inviteCodes,
       };
+      return appendJsonProperty(response, 'items', items?.json ?? '[]');
     });
   }
 }
@@ -79,8 +80,7 @@ function getPullScope(
   };
 }
 
-function toPulledItem(item: ItemRow, now: IsoTime): PullResponse['items'][number] {
-  if (isReactivated(item, now))
-    return { ...item, status: 'active', doneAt: null, reactivateAt: null };
-  return { ...item, status: item.doneAt === null ? 'active' : 'done' };
+/** Serializes a non-empty object with one more property, whose value is already JSON text. */
+function appendJsonProperty(object: object, key: string, valueJson: string): string {
+  return `${JSON.stringify(object).slice(0, -1)},"${key}":${valueJson}}`;
 }

@@ -1,5 +1,5 @@
 import { requireCaller } from '../auth/require-caller.js';
-import type { Transaction } from '../db/database.js';
+import type { Transaction } from '../db/query-runner.js';
 import { lockListsForPush, lockUser } from '../db/queries/locks.js';
 import {
   selectMembershipsOfUser,
@@ -71,8 +71,8 @@ export async function loadPushState(
   };
 }
 
-/** Writes each changed table once. */
-export async function savePushState(
+/** Writes each changed table once, and commits. */
+export async function commitPushState(
   transaction: Transaction,
   state: PushState,
   newResults: ChangeResultRow[],
@@ -81,7 +81,7 @@ export async function savePushState(
   const lists = state.lists.getChangedRows();
   const items = state.items.getChangedRows();
   const templates = state.templates.getChangedRows();
-  await transaction.runBatch([
+  await transaction.runBatchAndCommit([
     lists.length > 0 ? upsertLists({ rows: lists }) : null,
     newMemberships.length > 0 ? upsertMemberships({ rows: newMemberships }) : null,
     items.length > 0 ? upsertItems({ rows: items }) : null,

@@ -5,7 +5,7 @@ import { EventBus, type ListChangedEvent } from '../realtime/event-bus.js';
 import { applyCommand } from './apply-command.js';
 import { type Command, parseChange } from './parse-change.js';
 import type { PushState } from './push-state.js';
-import { loadPushState, savePushState } from './push-store.js';
+import { commitPushState, loadPushState } from './push-store.js';
 import type { Change, ChangeResult, PushResponse } from './push.schemas.js';
 
 interface ParsedChange {
@@ -31,7 +31,7 @@ export class PushService {
     const { results, events } = await this.database.runTransaction(async (transaction) => {
       const state = await loadPushState(transaction, callerId, changeIds, commands);
       const { results, newResults } = applyChanges(state, parsedChanges);
-      await savePushState(transaction, state, newResults);
+      await commitPushState(transaction, state, newResults);
       return { results, events: getChangeEvents(state) };
     });
 

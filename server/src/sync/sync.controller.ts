@@ -1,4 +1,4 @@
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Header, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { CallerId } from '../auth/auth.decorators.js';
 import { ApiErrors } from '../http/api-error.js';
@@ -26,6 +26,7 @@ export class SyncController {
   }
 
   @Get('pull')
+  @Header('Content-Type', 'application/json')
   @ApiOkResponse({ standardSchema: pullResponseSchema })
   @ApiErrors('invalid_request', 'unauthorized')
   pullChanges(@CallerId() callerId: string, @Query({ schema: pullQuerySchema }) query: PullQuery) {

@@ -1,5 +1,17 @@
-import { and, between, type Column, eq, gte, isNull, not, or, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  type Column,
+  eq,
+  gte,
+  isNull,
+  not,
+  or,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { IsoTime } from '../../domain/time.js';
+import type { PulledItem } from '../../sync/pull.schemas.js';
 import { builder, defineQuery, isAnyOf, type Placeholders } from '../define-query.js';
 import { inviteCodes, items, lists, memberships, templates, users } from '../schema.js';
 
@@ -63,20 +75,53 @@ export const selectPulledMemberships = defineQuery((scope: Scope) =>
     ),
 );
 
-export const selectPulledItems = defineQuery((scope: Scope) => {
+function formatIsoTime(time: SQLWrapper) {
+  return sql`to_char(${time}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/**
+ * Selects the items as the text of a JSON array, with reactivation applied. Items are the bulk of a
+ * pull, and parsing and serializing them in Node would take most of its time.
+ */
+export const selectPulledItemsJson = defineQuery((scope: Scope) => {
+  const isDone = sql`${items.doneAt} is not null and coalesce(${items.reactivateAt} > ${scope.now}, true)`;
+  const fields = {
+    id: items.id,
+    listId: items.listId,
+    title: items.title,
+    note: items.note,
+    position: items.position,
+    status: sql`case when ${isDone} then 'done' else 'active' end`,
+    doneAt: formatIsoTime(sql`case when ${isDone} then ${items.doneAt} end`),
+    recurrenceValue: items.recurrenceValue,
+    recurrenceUnit: items.recurrenceUnit,
+    reactivateAt: formatIsoTime(sql`case when ${isDone} then ${items.reactivateAt} end`),
+    createdBy: items.createdBy,
+    updatedAt: formatIsoTime(items.updatedAt),
+    deletedAt: formatIsoTime(items.deletedAt),
+  } satisfies Record<keyof PulledItem, SQLWrapper>;
+
   const wasReactivated = and(
     isAnyOf(items.listId, scope.deltaListIds),
     between(items.reactivateAt, scope.since, scope.now),
   );
-  return builder
-    .select()
+  const pulledItems = builder
+    .select(
+      Object.fromEntries(
+        Object.entries(fields).map(([key, value]) => [key, sql`${value}`.as(key)]),
+      ),
+    )
     .from(items)
     .where(
       and(
         or(isInScope(scope, items.listId, items.updatedAt), wasReactivated),
         isVisible(scope, items.deletedAt),
       ),
-    );
+    )
+    .as('item');
+  return builder
+    .select({ json: sql<string | null>`json_agg(item)::text`.as('json') })
+    .from(pulledItems);
 });
 
 export const selectPulledTemplates = defineQuery((scope: Scope) =>

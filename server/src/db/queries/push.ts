@@ -21,12 +21,20 @@ import {
 } from '../schema.js';
 import { selectPushedListIds, type PushScope } from './push-scope.js';
 
+/** One lookup per id. With `isAnyOf`, the planner may choose to read the user's whole history. */
 export const selectChangeResults = defineQuery(
-  ({ userId, changeIds }: Placeholders<{ userId: string; changeIds: string[] }>) =>
-    builder
+  ({ userId, changeIds }: Placeholders<{ userId: string; changeIds: string[] }>) => {
+    const result = builder
       .select({ changeId: changeResults.changeId, status: changeResults.status })
       .from(changeResults)
-      .where(and(eq(changeResults.userId, userId), isAnyOf(changeResults.changeId, changeIds))),
+      .where(and(eq(changeResults.userId, userId), eq(changeResults.changeId, sql`pushed_id`)))
+      .limit(1)
+      .as('result');
+    return builder
+      .select({ changeId: result.changeId, status: result.status })
+      .from(sql`unnest(${changeIds}::text[]) as pushed_id`)
+      .crossJoinLateral(result);
+  },
 );
 
 export const selectListsWithMembers = defineQuery((scope: Placeholders<PushScope>) => {

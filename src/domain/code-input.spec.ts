@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseCodeInput } from './code-input';
 import { buildInviteMessage } from './invite';

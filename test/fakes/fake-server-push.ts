@@ -54,7 +54,7 @@ function applyListChange(state, userId, change) {
 function applyItemChange(state, userId, change) {
   const { entityId: id, payload } = change;
   const item = state.items.get(id);
-  if (!item && !isItemCreate(payload)) {
+  if (!item && !(isItemCreate(payload) && state.lists.has(payload.listId))) {
     return 'conflict';
   }
   if (!state.getRole(item?.listId ?? payload.listId, userId)) {

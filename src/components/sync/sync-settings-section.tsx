@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Store } from '../../db/store';
 import { getPendingCount } from '../../db/sync/outbox-queries';
@@ -19,7 +19,11 @@ import { Text } from '../text';
 import { SYNC_PHASE_ICONS } from './sync-icons';
 import { describeSyncProblem } from './sync-messages';
 
+/** In a narrower window, measured in points at 100% text size, the button gets its own line. */
+const MIN_SINGLE_LINE_WIDTH = 340;
+
 export function SyncSettingsSection() {
+  const { width, fontScale } = useWindowDimensions();
   const pendingCount = useQuery('outbox', getPendingCount);
   const lastSyncText = useQuery('syncState', describeLastSync);
   const phase = useSyncPhase(pendingCount);
@@ -29,6 +33,8 @@ export function SyncSettingsSection() {
     phase === 'pending' && pendingCount > 0
       ? `${formatCount(pendingCount, 'change')} pending`
       : formatSyncLabel(phase, pendingCount);
+  const button = phase === 'paused' ? <ReconnectButton /> : <SyncNowButton />;
+  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
 
   return (
     <>
@@ -38,8 +44,9 @@ export function SyncSettingsSection() {
           icon={SYNC_PHASE_ICONS[phase]}
           title={title}
           subtitle={lastSyncText}
-          trailing={phase === 'paused' ? <ReconnectButton /> : <SyncNowButton />}
+          trailing={!isStacked && button}
         />
+        {isStacked && <View style={styles.stackedButton}>{button}</View>}
         {problem !== null && (
           <>
             <Divider />
@@ -82,5 +89,10 @@ function describeLastSync(store: Store): string {
 }
 
 const styles = StyleSheet.create({
+  stackedButton: {
+    marginTop: -spacing.controlGap,
+    paddingHorizontal: spacing.margin,
+    paddingBottom: spacing.rowGap,
+  },
   problem: { paddingHorizontal: spacing.margin, paddingVertical: spacing.formGap },
 });

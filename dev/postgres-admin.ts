@@ -16,9 +16,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   try {
     await runStatement(databaseUrl, (sql) => sql`select 1`);
   } catch (error) {
-    if (!(
-      error instanceof postgres.PostgresError && error.code === UNDEFINED_DATABASE_ERROR_CODE
-    )) {
+    if ((error as postgres.PostgresError).code !== UNDEFINED_DATABASE_ERROR_CODE) {
       throw createConnectionError(databaseUrl, error);
     }
     await runStatement(

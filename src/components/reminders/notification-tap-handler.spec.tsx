@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../test/create-test-device';
 import { createListWithReminder } from '../../../test/reminder-factories';
-import { flushPromises, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
+import { enterText, pressButton } from '../../../test/screen-actions';
 
 let device;
 let listId;
@@ -11,11 +12,6 @@ beforeEach(async () => {
   device = await createTestDevice();
   ({ listId } = createListWithReminder(device.store, { itemTitles: ['Milk'] }));
 });
-
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await flushPromises();
-}
 
 const tapNotification = (id) => act(async () => device.notifier.tapNotification(id));
 
@@ -59,8 +55,7 @@ it('returns to a list that is already open instead of opening it twice', async (
 it('keeps the text of a form that was open', async () => {
   await renderApp(device);
   await pressButton('New list');
-  fireEvent.changeText(screen.getByLabelText('List name'), 'Garden');
-  await flushPromises();
+  await enterText('List name', 'Garden');
 
   await tapNotification(listId);
   await pressButton('Back');

@@ -4,6 +4,7 @@ import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
 import { createListWithReminder } from '../../../test/reminder-factories';
 import { flushPromises, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/screen-actions';
 import { Button } from '../../components/button';
 import { addItems, completeItem } from '../../db/items';
 import { createList } from '../../db/lists';
@@ -27,16 +28,16 @@ beforeEach(async () => {
   notifier = device.notifier;
 });
 
-async function press(role, name) {
+async function pressControl(role, name) {
   await userEvent.press(screen.getByRole(role, { name }));
   await flushPromises();
 }
 
 async function openReminders(renderedDevice = device) {
   await renderApp(renderedDevice);
-  await press('button', /Weekly shop/);
-  await press('button', 'List menu');
-  await press('button', 'Reminders');
+  await pressButton(/Weekly shop/);
+  await pressButton('List menu');
+  await pressButton('Reminders');
 }
 
 async function returnFromSettings(permission) {
@@ -58,7 +59,7 @@ describe('the first reminder', () => {
   });
 
   it('schedules every day once the user allows notifications', async () => {
-    await press('switch', 'Remind me');
+    await pressControl('switch', 'Remind me');
 
     expect(notifier.getScheduledWeekdays()).toEqual([1, 2, 3, 4, 5, 6, 7]);
   });
@@ -66,7 +67,7 @@ describe('the first reminder', () => {
   it('shows no banner behind the system’s prompt', async () => {
     jest.spyOn(notifier, 'requestPermission').mockReturnValue(new Promise(() => {}));
 
-    await press('switch', 'Remind me');
+    await pressControl('switch', 'Remind me');
 
     expect(screen.queryByText(PERMISSION_BANNER_TITLE)).toBeNull();
   });
@@ -74,7 +75,7 @@ describe('the first reminder', () => {
   it('shows the banner and schedules nothing when the user refuses', async () => {
     notifier.promptAnswer = 'denied';
 
-    await press('switch', 'Remind me');
+    await pressControl('switch', 'Remind me');
 
     expect(screen.getByText(PERMISSION_BANNER_TITLE)).toBeOnTheScreen();
     expect(notifier.scheduled).toEqual([]);
@@ -88,29 +89,29 @@ describe('an enabled reminder', () => {
   });
 
   it('adds a weekday at once', async () => {
-    await press('checkbox', 'Sunday');
+    await pressControl('checkbox', 'Sunday');
 
     expect(notifier.getScheduledWeekdays()).toEqual([3, 7]);
   });
 
   it('keeps the last weekday selected and says why', async () => {
-    await press('checkbox', 'Wednesday');
+    await pressControl('checkbox', 'Wednesday');
 
     expect(screen.getByRole('checkbox', { name: 'Wednesday' })).toBeChecked();
     expect(screen.getByText('Keep at least one day, or turn the reminder off.')).toBeOnTheScreen();
   });
 
   it('applies a preset', async () => {
-    await press('radio', 'Weekends');
+    await pressControl('radio', 'Weekends');
 
     expect(notifier.getScheduledWeekdays()).toEqual([6, 7]);
     expect(screen.getByRole('radio', { name: 'Weekends' })).toBeChecked();
   });
 
   it('applies the picked time and shows the next firing', async () => {
-    await press('button', /^Time, 08:00/);
+    await pressButton(/^Time, 08:00/);
 
-    await press('button', 'Choose 17:30');
+    await pressButton('Choose 17:30');
 
     expect(notifier.scheduled).toMatchObject([{ weekday: 3, time: '17:30' }]);
     expect(screen.getByText('Next: Wednesday at 17:30')).toBeOnTheScreen();
@@ -125,7 +126,7 @@ describe('an enabled reminder', () => {
   });
 
   it('cancels the notifications when it is turned off', async () => {
-    await press('switch', 'Remind me');
+    await pressControl('switch', 'Remind me');
 
     expect(notifier.scheduled).toEqual([]);
   });
@@ -138,10 +139,10 @@ describe('an enabled reminder', () => {
 
   it('shows a failure until Try again succeeds', async () => {
     jest.spyOn(notifier, 'scheduleWeekly').mockRejectedValue(new Error('Refused'));
-    await press('checkbox', 'Friday');
+    await pressControl('checkbox', 'Friday');
     notifier.scheduleWeekly.mockRestore();
 
-    await press('button', 'Try again');
+    await pressButton('Try again');
 
     expect(notifier.getScheduledWeekdays()).toEqual([3, 5]);
     expect(screen.queryByText('Couldn’t update your reminders')).toBeNull();
@@ -150,7 +151,7 @@ describe('an enabled reminder', () => {
   it('says how many notifications fit when they exceed the capacity', async () => {
     notifier.capacity = 5;
 
-    await press('radio', 'Every day');
+    await pressControl('radio', 'Every day');
 
     expect(screen.getByText('5 of 7 reminders are set')).toBeOnTheScreen();
   });
@@ -166,7 +167,7 @@ describe('without permission', () => {
   it('opens the system settings from the banner', async () => {
     await openWithPermission('denied');
 
-    await press('button', 'Open settings');
+    await pressButton('Open settings');
 
     expect(device.systemSettingsOpenCount).toBe(1);
   });
@@ -183,7 +184,7 @@ describe('without permission', () => {
   it('offers the prompt for a reminder that was restored from a backup', async () => {
     await openWithPermission('undetermined');
 
-    await press('button', 'Allow notifications');
+    await pressButton('Allow notifications');
 
     expect(notifier.getScheduledWeekdays()).toEqual([1, 3]);
   });
@@ -205,7 +206,7 @@ it('lets a member set a reminder', async () => {
   const { member } = await createSharedList();
   await openReminders(member);
 
-  await press('switch', 'Remind me');
+  await pressControl('switch', 'Remind me');
 
   expect(member.notifier.scheduled).toHaveLength(7);
 });
@@ -215,7 +216,7 @@ it('opens the exact-alarm setting where the system has one', async () => {
   createListWithReminder(device.store);
   await openReminders();
 
-  await press('button', /^Get reminders on time/);
+  await pressButton(/^Get reminders on time/);
 
   expect(notifier.openExactAlarmSettings).toHaveBeenCalledTimes(1);
 });

@@ -35,7 +35,7 @@ export function TimeCard({ schedule, onChange }: TimeCardProps) {
         onPress={() => setIsPickerVisible(true)}
         style={styles.card}
       >
-        <Text variant="secondary" color="onSurfaceVariant">
+        <Text variant="secondary" color="onSurfaceVariant" isCentered>
           Time
         </Text>
         <Text variant="display" isCentered maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
@@ -75,5 +75,5 @@ function formatNextFiring(store: Store, schedule: ReminderSchedule): string {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingHorizontal: spacing.controlGap, paddingVertical: 22 },
+  card: { paddingHorizontal: spacing.controlGap, paddingVertical: 22 },
 });

@@ -8,6 +8,7 @@ import { Text } from '../text';
 const TONES = {
   accent: { content: 'primary', background: 'primaryContainer' },
   neutral: { content: 'onSurface', background: 'surfaceVariant' },
+  muted: { content: 'onSurfaceVariant', background: 'surfaceVariant' },
   error: { content: 'error', background: 'errorContainer' },
 } satisfies Record<string, { content: ColorToken; background: ColorToken }>;
 
@@ -43,7 +44,12 @@ export function CodeCells({ code, cellCount, tone, activeIndex }: CodeCellsProps
             },
           ]}
         >
-          <Text variant={isCompact ? 'subhead' : 'code'} color={content} allowFontScaling={false}>
+          <Text
+            variant={isCompact ? 'subhead' : 'code'}
+            color={content}
+            allowFontScaling={false}
+            style={styles.character}
+          >
             {code[index]}
           </Text>
         </View>
@@ -69,5 +75,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: 12,
   },
+  // At a screen width of 320, a W is wider than the space between the borders.
+  character: { marginHorizontal: -2 },
   compactCell: { height: 52, borderRadius: radius.small },
 });

@@ -10,7 +10,7 @@ import { useAnnouncement } from '../use-announcement';
 import { CodeCells } from './code-cells';
 
 const REJECTION_HINTS: Record<CodeRejection, string> = {
-  ambiguousCharacter: 'Codes never contain O, I, 0 or 1, because they look alike.',
+  ambiguousCharacter: 'Codes never contain O, I, 0 or 1,\nbecause they look alike.',
   unsupportedCharacter: 'Codes use only the letters A to Z and the digits 2 to 9.',
   noCode: 'There is no code in what you pasted.',
 };

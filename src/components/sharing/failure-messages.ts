@@ -2,20 +2,19 @@ import type { ActionFailure } from '../../sync/action-results';
 
 export interface FailureText {
   title: string;
-  /** Says what to do next. */
   message: string;
 }
 
 /** Returns the text of each common failure. `goal` completes "Connect to …" and "Couldn’t …". */
 export function buildFailureTexts(goal: string) {
   return {
-    offline: { title: `Connect to ${goal}`, message: 'Check your connection and try again.' },
+    offline: { title: `Connect to ${goal}`, message: 'The server can’t be reached.' },
     rateLimited: { title: 'Too many attempts', message: 'Wait a while and try again.' },
     needsReconnect: {
       title: 'This phone is signed out',
       message: 'Choose Reconnect on the Lists tab, then try again.',
     },
-    failed: { title: `Couldn’t ${goal}`, message: 'Something went wrong. Try again in a moment.' },
+    failed: { title: `Couldn’t ${goal}`, message: 'Try again in a moment.' },
   } satisfies Record<ActionFailure['status'], FailureText>;
 }
 

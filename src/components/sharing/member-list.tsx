@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatDate } from '../../domain/format-date';
 import { MAX_MEMBER_COUNT } from '../../domain/limits';
@@ -14,6 +14,9 @@ import { SectionHeader } from '../section-header';
 import { Tile } from '../tile';
 
 const ROLE_LABELS = { owner: 'Owner', member: 'Member' };
+
+/** Below this width, in points at the default text size, a role chip would crowd out the name. */
+const MIN_CHIP_WINDOW_WIDTH = 340;
 
 interface MemberListProps {
   members: Member[];
@@ -40,11 +43,13 @@ export function MemberList({ members, onRemove }: MemberListProps) {
 function MemberRow({ member, onRemove }: { member: Member } & Pick<MemberListProps, 'onRemove'>) {
   const joinDate = `Joined ${formatDate(member.joinedAt, useStore().getTime())}`;
   const roleLabel = ROLE_LABELS[member.role];
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoleChip = !onRemove && width / fontScale >= MIN_CHIP_WINDOW_WIDTH;
   return (
     <Row
       leading={<MemberAvatar member={member} />}
       title={member.isCurrentUser ? `${member.name} (you)` : member.name}
-      subtitle={onRemove ? `${roleLabel} · ${joinDate}` : joinDate}
+      subtitle={hasRoleChip ? joinDate : `${roleLabel} · ${joinDate}`}
       trailing={
         onRemove ? (
           <IconButton
@@ -54,7 +59,9 @@ function MemberRow({ member, onRemove }: { member: Member } & Pick<MemberListPro
             style={styles.removeButton}
           />
         ) : (
-          <Chip label={roleLabel} tone={member.role === 'owner' ? 'accent' : 'neutral'} />
+          hasRoleChip && (
+            <Chip label={roleLabel} tone={member.role === 'owner' ? 'accent' : 'neutral'} />
+          )
         )
       }
     />

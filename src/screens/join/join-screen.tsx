@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { ScrollScreen } from '../../components/screen';
 import { CodeCard } from '../../components/sharing/code-card';
@@ -9,6 +10,7 @@ import { FailureBanner } from '../../components/sharing/failure-banner';
 import { buildFailureTexts } from '../../components/sharing/failure-messages';
 import { OptionalNameField, useOptionalName } from '../../components/sharing/optional-name-field';
 import { useServerAction } from '../../components/sharing/use-server-action';
+import { useAnnouncement } from '../../components/use-announcement';
 import { INVITE_CODE_LENGTH, parseCodeInput } from '../../domain/code-input';
 import { MAX_LIST_COUNT, MAX_MEMBER_COUNT } from '../../domain/limits';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,11 +21,7 @@ const FAILURE_TEXTS = {
   ...buildFailureTexts('join'),
   notFound: {
     title: 'Code not found or expired',
-    message: 'Check the code, or ask the list’s owner for a new one.',
-  },
-  alreadyMember: {
-    title: "You're already in this list",
-    message: 'There is no need to join again.',
+    message: 'Check it, or ask for a new one.',
   },
   listFull: {
     title: 'This list is full',
@@ -102,17 +100,26 @@ function JoinForm({ initialCode, onOpenList }: JoinFormProps) {
           onSubmit={joinList}
         />
       </CodeCard>
-      <FailureBanner
-        failure={failure}
-        texts={FAILURE_TEXTS}
-        action={
-          failure?.status === 'alreadyMember'
-            ? { label: 'Open list', onPress: () => onOpenList(failure.listId) }
-            : undefined
-        }
-      />
-      <OptionalNameField state={optionalName} />
-      <Button label="Join" isDisabled={!canJoin} isLoading={isRunning} onPress={joinList} />
+      {failure?.status === 'alreadyMember' ? (
+        <AlreadyMember onOpenList={() => onOpenList(failure.listId)} />
+      ) : (
+        <>
+          <FailureBanner failure={failure} texts={FAILURE_TEXTS} />
+          <OptionalNameField state={optionalName} />
+          <Button label="Join" isDisabled={!canJoin} isLoading={isRunning} onPress={joinList} />
+        </>
+      )}
+    </>
+  );
+}
+
+function AlreadyMember({ onOpenList }: { onOpenList(): void }) {
+  const title = "You're already in this list";
+  useAnnouncement(title);
+  return (
+    <>
+      <Banner icon="check-circle-outline" title={title} />
+      <Button label="Open list" onPress={onOpenList} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { CodeCard } from '../../components/sharing/code-card';
@@ -10,6 +10,7 @@ import { showToast } from '../../components/toast';
 import { CONFIRMATION_CODE_LENGTH } from '../../domain/code-input';
 import { useRuntime } from '../../providers/runtime-context';
 import type { ConfirmLinkResult, StartLinkResult } from '../../sync/action-results';
+import { spacing } from '../../theme/metrics';
 import { CONFIRM_FAILURE_TEXTS, SEND_FAILURE_TEXTS } from './link-texts';
 
 export type Confirmation = Extract<ConfirmLinkResult, { status: 'ok' }>;
@@ -28,7 +29,9 @@ export function CodeStep({ initialCode, recipient, onConfirm, onChangeAddress }:
   const confirmAction = useServerAction<ConfirmLinkResult>();
   const resendAction = useServerAction<StartLinkResult>();
   const failureStatus = confirmAction.failure?.status;
-  const canConfirm = code.length === CONFIRMATION_CODE_LENGTH && !resendAction.isRunning;
+  const isExpired = failureStatus === 'expiredCode';
+  const canConfirm =
+    !isExpired && code.length === CONFIRMATION_CODE_LENGTH && !resendAction.isRunning;
   const isFromLink = initialCode !== '' && code === initialCode;
 
   function changeCode(newCode: string) {
@@ -45,11 +48,10 @@ export function CodeStep({ initialCode, recipient, onConfirm, onChangeAddress }:
   }
 
   function resendCode(email: string) {
-    confirmAction.clearFailure();
     void resendAction.run(
       () => account.startLink(email),
       () => {
-        setCode('');
+        changeCode('');
         showToast('Sent a new code');
       },
     );
@@ -62,14 +64,14 @@ export function CodeStep({ initialCode, recipient, onConfirm, onChangeAddress }:
         message={
           isFromLink
             ? 'The code from your link is filled in.'
-            : `Enter the code we sent to ${recipient ?? 'you'}, or open the link on this phone.`
+            : `Enter the code or open the link we sent to\n${recipient ?? 'your address'}`
         }
       >
         <CodeField
           label="Confirmation code"
           code={code}
           codeLength={CONFIRMATION_CODE_LENGTH}
-          hasError={failureStatus === 'wrongCode' || failureStatus === 'expiredCode'}
+          hasError={failureStatus === 'wrongCode' || isExpired}
           autoComplete="one-time-code"
           autoFocus={!isFromLink}
           onChange={changeCode}
@@ -78,16 +80,18 @@ export function CodeStep({ initialCode, recipient, onConfirm, onChangeAddress }:
       </CodeCard>
       <FailureBanner failure={confirmAction.failure} texts={CONFIRM_FAILURE_TEXTS} />
       <FailureBanner failure={resendAction.failure} texts={SEND_FAILURE_TEXTS} />
-      <Button
-        label="Confirm"
-        isDisabled={!canConfirm}
-        isLoading={confirmAction.isRunning}
-        onPress={confirmCode}
-      />
-      <View>
+      {!isExpired && (
+        <Button
+          label="Confirm"
+          isDisabled={!canConfirm}
+          isLoading={confirmAction.isRunning}
+          onPress={confirmCode}
+        />
+      )}
+      <View style={styles.alternatives}>
         <Button
           label="Send a new code"
-          variant="text"
+          variant={isExpired ? 'filled' : 'text'}
           isDisabled={confirmAction.isRunning}
           isLoading={resendAction.isRunning}
           onPress={() => (recipient === null ? onChangeAddress() : resendCode(recipient))}
@@ -104,3 +108,7 @@ export function CodeStep({ initialCode, recipient, onConfirm, onChangeAddress }:
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  alternatives: { gap: spacing.rowGap },
+});

@@ -48,7 +48,7 @@ describe('Link e-mail', () => {
     await pressButtonTwice('Send code');
 
     expect(server.state.sentMails).toMatchObject([{ to: EMAIL }]);
-    expect(screen.getByText(/we sent to maya@example\.com/)).toBeOnTheScreen();
+    expect(screen.getByText(/sent to\s+maya@example\.com/)).toBeOnTheScreen();
   });
 
   it('refuses a malformed address without a request', async () => {
@@ -85,7 +85,7 @@ describe('Link e-mail', () => {
 
     await pressButton('Done');
 
-    expect(getButton(/^maya@example\.com, Linked/)).toBeOnTheScreen();
+    expect(getButton('Linked e-mail, maya@example.com')).toBeOnTheScreen();
   });
 
   it('reports a wrong code', async () => {
@@ -96,13 +96,15 @@ describe('Link e-mail', () => {
     expect(screen.getByText('That code isn’t right')).toBeOnTheScreen();
   });
 
-  it('reports an expired code', async () => {
+  it('offers a new code in place of Confirm when the code has expired', async () => {
     const { server, clock } = await openCodeStep();
     clock.advance(15 * MINUTE_MS);
 
     await confirmCode(server.getLastConfirmationCode());
 
     expect(screen.getByText('That code has expired')).toBeOnTheScreen();
+    expect(getButton('Send a new code')).toBeEnabled();
+    expect(screen.queryByText('Confirm')).not.toBeOnTheScreen();
   });
 
   it('sends a new code and empties the field', async () => {
@@ -150,7 +152,7 @@ describe('Link e-mail', () => {
     const device = await createTestDevice({ server });
     await linkEmail(device, 'tom@example.com');
     await openSettings(device);
-    await pressButton(/^tom@example\.com/);
+    await pressButton(/^Linked e-mail/);
     await enterText('E-mail', EMAIL);
     await pressButton('Send code');
 

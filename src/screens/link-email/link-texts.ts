@@ -44,11 +44,11 @@ export const CONFIRM_FAILURE_TEXTS = {
   ...buildFailureTexts('confirm the code'),
   wrongCode: {
     title: 'That code isn’t right',
-    message: 'Use the code in the newest e-mail, on the phone that asked for it.',
+    message: 'Use the newest code, on the phone that asked for it.',
   },
   expiredCode: {
     title: 'That code has expired',
-    message: 'A code lasts 15 minutes and 5 attempts. Send a new one.',
+    message: 'Each lasts 15 minutes and 5 attempts.',
   },
   emailInUse: {
     title: 'That address belongs to another account',
@@ -63,7 +63,7 @@ export function describeOutcome(outcome: LinkOutcome, purpose: LinkPurpose, emai
         title: 'E-mail linked',
         message:
           purpose === 'signIn'
-            ? `No account had ${email} yet, so it is now linked to this phone. If you expected your old lists, you may have linked a different address.`
+            ? `No account had ${email} yet, so it is now linked to this phone. Your old lists may be under another address.`
             : `On a new phone, sign in with ${email} to get your lists and templates.`,
       };
     case 'signedIn':

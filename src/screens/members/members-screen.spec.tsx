@@ -111,7 +111,7 @@ describe('Members, for a member', () => {
 
     await pressButton('Leave');
 
-    expect(screen.getByText(/^Connect to leave this list\. Check/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Connect to leave this list\. The server/)).toBeOnTheScreen();
     expect(getLists(member.store)).toHaveLength(1);
   });
 

@@ -42,8 +42,8 @@ function LinkedEmailRow({ email }: { email: string }) {
     <Card>
       <Row
         icon="email-check-outline"
-        title={email}
-        subtitle="Linked · sign in with it on a new phone"
+        title="Linked e-mail"
+        subtitle={email}
         hasChevron
         onPress={() => navigation.navigate('LinkEmail')}
       />

@@ -76,7 +76,7 @@ function RevokeDialog({ listId, onClose }: { listId: string; onClose(): void }) 
     <ConfirmDialog
       isVisible
       title="Revoke this code?"
-      message="The code and its link will stop working. Everyone who already joined stays in the list."
+      message="The code and its link will stop working. Everyone who already joined stays."
       confirmLabel="Revoke"
       isLoading={isRunning}
       errorMessage={formatFailure(failure, INVITE_FAILURE_TEXTS)}

@@ -26,13 +26,13 @@ const PLACEHOLDERS = {
   },
   expired: {
     title: 'Your code has expired',
-    message: 'Everyone who joined stays in the list. Make a new code to invite more people.',
+    message: 'Everyone who joined stays in the list.\nMake a new code to invite others.',
     icon: 'clock-outline',
     caption: 'A code works for 7 days',
   },
   missing: {
     title: 'No active code',
-    message: 'Make a code to invite people to this list.',
+    message: 'Make one to invite people.',
     icon: 'clock-outline',
     caption: 'A code works for 7 days',
   },
@@ -60,7 +60,11 @@ export function PlaceholderCard({ state }: { state: keyof typeof PLACEHOLDERS })
   const { title, message, icon, caption } = PLACEHOLDERS[state];
   return (
     <CodeCard title={title} message={message}>
-      <CodeCells code="" cellCount={INVITE_CODE_LENGTH} tone="neutral" />
+      <CodeCells
+        code={'·'.repeat(INVITE_CODE_LENGTH)}
+        cellCount={INVITE_CODE_LENGTH}
+        tone="muted"
+      />
       <View style={styles.caption}>
         {icon === null ? (
           <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />

@@ -48,7 +48,7 @@ function ShareContent({ list }: { list: List }) {
       <OptionalNameField state={optionalName} />
       <MemberList members={members} />
       {members.length > 1 && email === null && (
-        <LinkEmailRow reason="Stay this list’s owner if you lose your phone" />
+        <LinkEmailRow reason="Keep this list if you lose your phone" />
       )}
     </>
   );

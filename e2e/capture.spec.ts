@@ -145,6 +145,23 @@ test.describe('in a new list', () => {
   });
 });
 
+test('every done item is reached by scrolling, and few are rendered', async ({ device, page }) => {
+  const items = Array.from({ length: 250 }, (_, index) => ({
+    title: `Box ${index + 1}`,
+    doneHoursAgo: index + 1,
+  }));
+  await device.seed({ lists: [{ name: 'Moving house', items }] });
+  await openList(page, 'Moving house');
+  await getButton(page, 'Done · 250').click();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(getItem(page, 'Box 250')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
+});
+
 test('a new row scrolls into view in a long list, which stays virtualized', async ({
   device,
   page,

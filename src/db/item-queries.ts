@@ -45,22 +45,28 @@ const selectActiveItems = defineStatement((database) =>
     .prepare(),
 );
 
-const selectDoneItemIds = defineStatement((database) =>
+const selectRecurringDoneItemIds = defineStatement((database) =>
   database
     .select({ id: items.id })
     .from(items)
-    .where(isDoneInList)
-    .orderBy(sql`${items.reactivateAt} nulls last`, desc(items.doneAt), items.position, items.id)
+    .where(and(isInList, gt(items.reactivateAt, sql.placeholder('time'))))
+    .orderBy(items.reactivateAt, items.position, items.id)
+    .limit(sql.placeholder('limit'))
     .prepare(),
 );
 
-const selectClearableItem = defineStatement((database) =>
+const selectClearableItemIds = defineStatement((database) =>
   database
     .select({ id: items.id })
     .from(items)
     .where(and(isInList, isNotNull(items.doneAt), isNull(items.reactivateAt)))
-    .limit(1)
+    .orderBy(desc(items.doneAt), items.position, items.id)
+    .limit(sql.placeholder('limit'))
     .prepare(),
+);
+
+const selectDoneItem = defineStatement((database) =>
+  database.select({ id: items.id }).from(items).where(isDoneInList).limit(1).prepare(),
 );
 
 const selectActiveItemCount = defineStatement((database) =>
@@ -118,14 +124,22 @@ export function getDoneItems(store: Store, listId: string): Item[] {
 }
 
 /** Returns the recurring items by their reactivation time, then the others, latest first. */
-export function getDoneItemIds(store: Store, listId: string): string[] {
-  const rows = selectDoneItemIds(store.database).all({ listId, time: store.getTime() });
-  return rows.map((row) => row.id);
+export function getDoneItemIds(store: Store, listId: string, limit: number): string[] {
+  const parameters = { listId, limit, time: store.getTime() };
+  const rows = [
+    ...selectRecurringDoneItemIds(store.database).all(parameters),
+    ...selectClearableItemIds(store.database).all(parameters),
+  ];
+  return rows.slice(0, limit).map((row) => row.id);
+}
+
+export function hasDoneItems(store: Store, listId: string): boolean {
+  return selectDoneItem(store.database).get({ listId, time: store.getTime() }) !== undefined;
 }
 
 /** Returns whether the list has a done item that does not recur. */
 export function hasClearableItems(store: Store, listId: string): boolean {
-  return selectClearableItem(store.database).get({ listId }) !== undefined;
+  return selectClearableItemIds(store.database).get({ listId, limit: 1 }) !== undefined;
 }
 
 /** Counts the items that are active at `time`, including those that are reactivated by then. */

@@ -149,7 +149,7 @@ describe('getDoneItemIds', () => {
       clock.advance(HOUR_MS);
     }
 
-    const titles = getDoneItemIds(store, listId).map((itemId) => getItem(store, itemId).title);
+    const titles = getDoneItemIds(store, listId, 10).map((itemId) => getItem(store, itemId).title);
 
     expect(titles).toEqual(['Daily', 'Weekly', 'Later', 'Earlier']);
   });

@@ -21,7 +21,7 @@ import { size, spacing } from '../../theme/metrics';
 interface DoneHeaderProps {
   listId: string;
   isExpanded: boolean;
-  onToggle(isExpanded: boolean): void;
+  onToggle(): void;
 }
 
 export const DoneHeader = memo(function DoneHeader({
@@ -36,7 +36,7 @@ export const DoneHeader = memo(function DoneHeader({
       <Touchable
         aria-label={label}
         aria-expanded={isExpanded}
-        onPress={() => onToggle(!isExpanded)}
+        onPress={onToggle}
         style={[styles.target, styles.toggle]}
       >
         <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} size={20} />

@@ -16,6 +16,14 @@ import { useRowDrag } from './use-row-drag';
 import { DONE_HEADER_ID, useRowIds } from './use-row-ids';
 import { useScrollToRow } from './use-scroll-to-row';
 
+declare module 'react-native' {
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- must match the merged interface
+  interface FlatListProps<ItemT> {
+    /** Memoizes the item renderer. FlatList has this prop, but its TypeScript types omit it. */
+    strictMode?: boolean;
+  }
+}
+
 /** The rendered window, in viewport heights. */
 const WINDOW_SIZE = 3;
 const MIN_ROWS_PER_VIEWPORT = 4;
@@ -31,8 +39,8 @@ interface ItemListProps {
 
 /** The active items, the Done header and the done items, in one virtualized list. */
 export function ItemList({ listId, ref }: ItemListProps) {
-  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
-  const [rowIds, freezeControls] = useFrozenValue(useRowIds(listId, isDoneExpanded));
+  const { rowIds: storedRowIds, isDoneExpanded, toggleDone, loadMoreDone } = useRowIds(listId);
+  const [rowIds, freezeControls] = useFrozenValue(storedRowIds);
   const [layouts] = useState(() => new RowLayouts());
   const actions = useRowActions(listId, freezeControls);
   const { drag, dragProps } = useRowDrag(listId, rowIds, freezeControls);
@@ -53,14 +61,14 @@ export function ItemList({ listId, ref }: ItemListProps) {
         {rowId === DONE_HEADER_ID ? (
           <>
             {index === 0 && <AllDoneState listId={listId} />}
-            <DoneHeader listId={listId} isExpanded={isDoneExpanded} onToggle={setIsDoneExpanded} />
+            <DoneHeader listId={listId} isExpanded={isDoneExpanded} onToggle={toggleDone} />
           </>
         ) : (
           <DraggableItemRow itemId={rowId} actions={actions} />
         )}
       </View>
     ),
-    [listId, isDoneExpanded, layouts, actions],
+    [listId, isDoneExpanded, toggleDone, layouts, actions],
   );
 
   return (
@@ -68,6 +76,10 @@ export function ItemList({ listId, ref }: ItemListProps) {
       ref={listRef}
       data={rowIds}
       renderItem={renderRow}
+      // Unchanged cells skip their render, except after a drag, which must reset them.
+      strictMode
+      extraData={drag === null}
+      onEndReached={loadMoreDone}
       getItemLayout={layouts.getItemLayout}
       ListEmptyComponent={rowIds.length === 0 ? <NoItemsState listId={listId} /> : null}
       initialNumToRender={12}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/banner';
@@ -80,9 +80,11 @@ interface TitleHintsProps {
 }
 
 function TitleHints({ listId, title, onSelect }: TitleHintsProps) {
+  // The keystroke is displayed first, and a fast typist skips searches.
+  const searchedTitle = useDeferredValue(title);
   const readMatches = useCallback(
-    (store: Store) => findTitleMatches(store, listId, title),
-    [listId, title],
+    (store: Store) => findTitleMatches(store, listId, searchedTitle),
+    [listId, searchedTitle],
   );
   const { isAlreadyActive, suggestions } = useQuery(getListTopic(listId), readMatches);
   const isFull = useQuery(getListTopic(listId), isListFull, listId);

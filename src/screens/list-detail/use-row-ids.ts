@@ -1,4 +1,6 @@
-import { getActiveItemIds, getDoneItemIds, getItemCount } from '../../db/item-queries';
+import { useCallback, useState } from 'react';
+
+import { getActiveItemIds, getDoneItemIds, hasDoneItems } from '../../db/item-queries';
 import type { Store } from '../../db/store';
 import { getListTopic } from '../../db/topics';
 import { useQuery } from '../../providers/use-query';
@@ -6,18 +8,33 @@ import { useQuery } from '../../providers/use-query';
 /** The row between the active and the done items. No item id has this length. */
 export const DONE_HEADER_ID = 'done-header';
 
+/** Done items are read in pages, so that a tick does not read thousands of ids again. */
+const DONE_PAGE_SIZE = 100;
+
 /** Returns the ids of the list's rows. Each row reads its own item. */
-export function useRowIds(listId: string, isDoneExpanded: boolean): string[] {
-  const read = isDoneExpanded ? getExpandedRowIds : getCollapsedRowIds;
-  return useQuery(getListTopic(listId), read, listId);
+export function useRowIds(listId: string) {
+  // Zero while the Done section is collapsed.
+  const [doneLimit, setDoneLimit] = useState(0);
+  const readRowIds = useCallback(
+    (store: Store) => getRowIds(store, listId, doneLimit),
+    [listId, doneLimit],
+  );
+  return {
+    rowIds: useQuery(getListTopic(listId), readRowIds),
+    isDoneExpanded: doneLimit > 0,
+    toggleDone: useCallback(() => setDoneLimit((limit) => (limit > 0 ? 0 : DONE_PAGE_SIZE)), []),
+    loadMoreDone: useCallback(
+      () => setDoneLimit((limit) => (limit > 0 ? limit + DONE_PAGE_SIZE : 0)),
+      [],
+    ),
+  };
 }
 
-function getCollapsedRowIds(store: Store, listId: string): string[] {
+function getRowIds(store: Store, listId: string, doneLimit: number): string[] {
   const activeIds = getActiveItemIds(store, listId);
-  const hasDoneItems = getItemCount(store, listId) > activeIds.length;
-  return hasDoneItems ? [...activeIds, DONE_HEADER_ID] : activeIds;
-}
-
-function getExpandedRowIds(store: Store, listId: string): string[] {
-  return getCollapsedRowIds(store, listId).concat(getDoneItemIds(store, listId));
+  if (!hasDoneItems(store, listId)) {
+    return activeIds;
+  }
+  const doneIds = doneLimit > 0 ? getDoneItemIds(store, listId, doneLimit) : [];
+  return [...activeIds, DONE_HEADER_ID, ...doneIds];
 }

@@ -8,6 +8,9 @@ import { STORAGE_KEYS } from './storage-keys';
 const SAVE_DELAY_MS = 1000;
 const WRITE_STATEMENT_PATTERN = /^\s*(insert|update|delete)\b/i;
 
+// Without the exclusive lock, SQLite looks for a journal file before every statement.
+const EXCLUSIVE_LOCK_PRAGMA = 'PRAGMA locking_mode = EXCLUSIVE';
+
 /** Opens an in-memory SQLite database that is saved shortly after a write and before a reload. */
 export async function openPreviewDatabase(): Promise<Database> {
   if (localStorage.getItem(STORAGE_KEYS.isDatabaseUnavailable) === 'true') {
@@ -15,6 +18,7 @@ export async function openPreviewDatabase(): Promise<Database> {
   }
   const [sqlJs, file] = await Promise.all([initSqlJs(), openDatabaseFile()]);
   const connection = new sqlJs.Database(await file.read());
+  connection.run(EXCLUSIVE_LOCK_PRAGMA);
   let saveTimer: number | undefined;
 
   function savePendingWrites() {
@@ -25,7 +29,7 @@ export async function openPreviewDatabase(): Promise<Database> {
     saveTimer = undefined;
     file.write(connection.export());
     // `export` reopens the connection, which resets its pragmas.
-    connection.run('PRAGMA foreign_keys = ON');
+    connection.run(`${EXCLUSIVE_LOCK_PRAGMA}; PRAGMA foreign_keys = ON`);
   }
 
   function handleStatement(statement: string) {

@@ -12,7 +12,7 @@ export interface DeviceOptions {
   isOffline?: boolean;
   /** The initial time of the device's clock, which then runs. The default is the real time. */
   time?: Date | string;
-  /** Leaves the browser's timers untouched, for measurements. `advanceClock` is then unusable. */
+  /** For measurements and gesture velocity, which the emulated clock distorts. */
   hasRealClock?: boolean;
   locale?: string;
   timezoneId?: string;

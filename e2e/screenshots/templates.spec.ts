@@ -143,9 +143,8 @@ test.describe('import', () => {
     await device.seed(withList('Stocktake', buildTitles(490)));
     await openList(page, 'Stocktake');
     await selectListMenuAction(page, 'Import template');
-    await capture(page, 'template-import-limit', {
-      prepare: () => getSummaryButton(page, 'Import Travel').click(),
-    });
+    await getSummaryButton(page, 'Import Travel').click();
+    await capture(page, 'template-import-limit');
     await getButton(page, 'Choose items from Travel').click();
     await capture(page, 'template-import-preview-limit');
   });

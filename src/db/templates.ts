@@ -13,6 +13,7 @@ import {
 } from '../domain/template';
 import { toSearchKey } from '../domain/text';
 import { defineStatement } from './database';
+import { assertCapacity } from './item-capacity';
 import { getItems } from './item-queries';
 import { addItems } from './items';
 import { createList } from './lists';
@@ -150,6 +151,22 @@ export function importTemplate(
     setLastUseTime(store, id, store.getTime());
     return itemIds;
   });
+}
+
+/** Returns why `itemCount` more items do not fit into the list, or null when they do. */
+export function getImportLimitMessage(
+  store: Store,
+  { listId, itemCount }: { listId: string; itemCount: number },
+): string | null {
+  try {
+    assertCapacity(store, listId, { activeCount: itemCount, totalCount: itemCount });
+    return null;
+  } catch (error) {
+    if (error instanceof LimitError) {
+      return error.message;
+    }
+    throw error;
+  }
 }
 
 /** Returns the new list's id. The list is empty if the template no longer exists. */

@@ -4,11 +4,12 @@ import type { MatchStatus } from '../../db/template-matches';
 import { formatRecurrence } from '../../domain/recurrence-text';
 import type { TemplateItem } from '../../domain/template';
 import { CheckMark } from '../check-mark';
+import { Chip } from '../chip';
 import { Row } from '../row';
 
 const MATCH_LABELS: Record<MatchStatus, string> = {
-  open: 'Already in this list',
-  done: 'In this list, ticked off',
+  open: 'In list',
+  done: 'Ticked off',
 };
 
 interface ImportPreviewRowProps {
@@ -24,17 +25,21 @@ export const ImportPreviewRow = memo(function ImportPreviewRow({
   isSelected,
   onToggle,
 }: ImportPreviewRowProps) {
-  const details = [
-    matchStatus && MATCH_LABELS[matchStatus],
-    item.recurrence && formatRecurrence(item.recurrence),
-  ].filter(Boolean);
+  const subtitle = item.recurrence ? formatRecurrence(item.recurrence) : undefined;
+  const matchLabel = matchStatus && MATCH_LABELS[matchStatus];
   return (
     <Row
       role="checkbox"
       aria-checked={isSelected}
       title={item.title}
-      subtitle={details.length > 0 ? details.join(' · ') : undefined}
+      subtitle={subtitle}
+      aria-label={[item.title, subtitle, matchLabel].filter(Boolean).join(', ')}
       leading={<CheckMark isChecked={isSelected} />}
+      trailing={
+        matchLabel && (
+          <Chip label={matchLabel} tone={matchStatus === 'open' ? 'accent' : 'neutral'} />
+        )
+      }
       onPress={() => onToggle(item.id)}
     />
   );

@@ -1,12 +1,10 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { getActiveItemCount } from '../../db/item-queries';
 import { getMatchStatuses } from '../../db/template-matches';
-import { getTemplate } from '../../db/templates';
+import { getImportLimitMessage, getTemplate } from '../../db/templates';
 import { getListTopic } from '../../db/topics';
 import { formatCount } from '../../domain/format';
-import { MAX_ACTIVE_ITEM_COUNT } from '../../domain/limits';
 import type { Template } from '../../domain/template';
 import { useStore } from '../../providers/runtime-context';
 import { useQuery } from '../../providers/use-query';
@@ -47,7 +45,6 @@ function ItemSelectionSheet({
 }: Omit<ImportPreviewSheetProps, 'templateId'> & { template: Template }) {
   const store = useStore();
   const { items } = template;
-  const activeItemCount = useQuery(getListTopic(listId), getActiveItemCount, listId);
   const matchQuery = useMemo(() => ({ listId, templateItems: items }), [listId, items]);
   const matches = useQuery(getListTopic(listId), getMatchStatuses, matchQuery);
   const [excludedIds, setExcludedIds] = useState(
@@ -56,8 +53,8 @@ function ItemSelectionSheet({
 
   const selectedCount = items.filter((item) => !excludedIds.has(item.id)).length;
   const isAllSelected = selectedCount === items.length;
-  const freeCount = Math.max(0, MAX_ACTIVE_ITEM_COUNT - activeItemCount);
-  const isOverLimit = selectedCount > freeCount;
+  const limitQuery = useMemo(() => ({ listId, itemCount: selectedCount }), [listId, selectedCount]);
+  const limitMessage = useQuery(getListTopic(listId), getImportLimitMessage, limitQuery);
 
   const toggleItem = useCallback((itemId: string) => {
     setExcludedIds((currentIds) => {
@@ -74,21 +71,21 @@ function ItemSelectionSheet({
   }
 
   function importSelection() {
-    if (importWithUndo(store, listId, template.id, excludedIds)) {
+    if (importWithUndo(store, listId, template.id, { excludedIds })) {
       onDismiss();
     }
   }
 
   const footer = (
     <>
-      {isOverLimit && (
-        <Banner tone="error" icon="alert-circle-outline" message={formatLimitMessage(freeCount)} />
+      {limitMessage !== null && (
+        <Banner tone="error" icon="alert-circle-outline" message={limitMessage} />
       )}
       <View style={styles.actions}>
         <Button label="Back" variant="tonal" onPress={onBack} />
         <Button
           label={selectedCount === 0 ? 'Add items' : `Add ${formatCount(selectedCount, 'item')}`}
-          isDisabled={selectedCount === 0 || isOverLimit}
+          isDisabled={selectedCount === 0 || limitMessage !== null}
           onPress={importSelection}
           style={styles.fill}
         />
@@ -125,14 +122,6 @@ function ItemSelectionSheet({
       <Divider />
     </Sheet>
   );
-}
-
-function formatLimitMessage(freeCount: number): string {
-  const advice =
-    freeCount === 0
-      ? 'Tick or delete some first.'
-      : `Only ${freeCount} more ${freeCount === 1 ? 'fits' : 'fit'}.`;
-  return `A list holds ${MAX_ACTIVE_ITEM_COUNT} open items. ${advice}`;
 }
 
 const styles = StyleSheet.create({

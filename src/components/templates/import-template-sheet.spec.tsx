@@ -91,7 +91,7 @@ describe('the import preview', () => {
   it('marks and deselects a line that is already in the list', async () => {
     await openPreview(['chargers']);
 
-    const line = screen.getByRole('checkbox', { name: 'Chargers, Already in this list' });
+    const line = screen.getByRole('checkbox', { name: 'Chargers, In list' });
     expect(line).not.toBeChecked();
   });
 
@@ -124,7 +124,7 @@ describe('the import preview', () => {
   it('disables the import while more is selected than fits', async () => {
     await openPreview(buildTitles(498));
 
-    expect(screen.getByText(/Only 2 more fit/)).toBeOnTheScreen();
+    expect(screen.getByText(/Only 2 of these 3 fit/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add 3 items' })).toBeDisabled();
   });
 

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { useStore } from '../../providers/runtime-context';
+import { Banner } from '../banner';
 import { ImportPreviewSheet } from './import-preview-sheet';
 import { importWithUndo } from './import-with-undo';
 import { TemplateImportCard } from './template-import-card';
@@ -19,10 +20,11 @@ export function ImportTemplateSheet({ isVisible, ...props }: ImportTemplateSheet
 function ImportSteps({ listId, onDismiss }: Omit<ImportTemplateSheetProps, 'isVisible'>) {
   const store = useStore();
   const [previewedId, setPreviewedId] = useState<string | null>(null);
+  const [limitMessage, setLimitMessage] = useState<string | null>(null);
 
   const importWhole = useCallback(
     (templateId: string) => {
-      if (importWithUndo(store, listId, templateId)) {
+      if (importWithUndo(store, listId, templateId, { onOverLimit: setLimitMessage })) {
         onDismiss();
       }
     },
@@ -43,6 +45,11 @@ function ImportSteps({ listId, onDismiss }: Omit<ImportTemplateSheetProps, 'isVi
     <TemplatePickerSheet
       title="Import template"
       subtitle="Tap one to add all of its items."
+      footer={
+        limitMessage !== null && (
+          <Banner tone="error" icon="alert-circle-outline" message={limitMessage} />
+        )
+      }
       renderItem={({ item }) => (
         <TemplateImportCard templateId={item} onImport={importWhole} onPreview={setPreviewedId} />
       )}

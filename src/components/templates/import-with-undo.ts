@@ -1,25 +1,34 @@
 import { deleteItems } from '../../db/items';
 import type { Store } from '../../db/store';
-import { getTemplate, importTemplate } from '../../db/templates';
+import { getImportLimitMessage, getTemplate, importTemplate } from '../../db/templates';
 import { formatCount, quoteText } from '../../domain/format';
-import { showToast } from '../toast';
+import { showErrorToast, showToast } from '../toast';
 import { tryWrite } from '../try-write';
 
-/**
- * Imports the template's items except `excludedIds`, and offers Undo in a toast.
- * Returns false when nothing was imported.
- */
+interface ImportOptions {
+  /** The ids of the template items to leave out. */
+  excludedIds?: ReadonlySet<string>;
+  /** Replaces the error toast, which would cover the controls of a sheet. */
+  onOverLimit?(message: string): void;
+}
+
+/** Imports the template and offers Undo in a toast. Returns false when nothing was imported. */
 export function importWithUndo(
   store: Store,
   listId: string,
   templateId: string,
-  excludedIds: ReadonlySet<string> = new Set(),
+  { excludedIds, onOverLimit = showErrorToast }: ImportOptions = {},
 ): boolean {
   const template = getTemplate(store, templateId);
   if (!template) {
     return false;
   }
-  const items = template.items.filter((item) => !excludedIds.has(item.id));
+  const items = template.items.filter((item) => !excludedIds?.has(item.id));
+  const limitMessage = getImportLimitMessage(store, { listId, itemCount: items.length });
+  if (limitMessage !== null) {
+    onOverLimit(limitMessage);
+    return false;
+  }
   return tryWrite(
     () => importTemplate(store, listId, { id: templateId, items }),
     (itemIds) =>

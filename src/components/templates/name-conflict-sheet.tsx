@@ -59,7 +59,7 @@ export function NameConflictSheet({
   return (
     <Sheet
       isVisible
-      title="You already have this template"
+      title={`${quoteText(existing.name, 24)} already exists`}
       subtitle={`Replace its items with this list’s, or keep both and save the new one as ${quoteText(uniqueName)}.`}
       onDismiss={onDismiss}
     >

@@ -123,7 +123,7 @@ function NameSheet({ list, itemCount, onDismiss }: NameSheetProps) {
       <Sheet
         isVisible
         title={TITLE}
-        subtitle={`Copies ${formatCount(itemCount, 'item')}, ticked or not. Only you can see your templates.`}
+        subtitle={`Copies ${formatCount(itemCount, 'item')}, ticked or not. Only you can see it.`}
         footer={<Button label="Save" onPress={() => void submit()} />}
         onDismiss={isDirty ? () => setIsDiscardDialogVisible(true) : onDismiss}
       >

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ListRenderItem } from 'react-native';
 
 import { getTemplateIdsByLastUse } from '../../db/template-summaries';
@@ -11,6 +12,7 @@ import { MIN_SEARCHABLE_TEMPLATE_COUNT, TemplateList } from './template-list';
 interface TemplatePickerSheetProps {
   title: string;
   subtitle?: string;
+  footer?: ReactNode;
   renderItem: ListRenderItem<string>;
   onDismiss(): void;
 }
@@ -19,6 +21,7 @@ interface TemplatePickerSheetProps {
 export function TemplatePickerSheet({
   title,
   subtitle,
+  footer,
   renderItem,
   onDismiss,
 }: TemplatePickerSheetProps) {
@@ -31,6 +34,7 @@ export function TemplatePickerSheet({
       title={title}
       subtitle={templateIds.length > 0 ? subtitle : undefined}
       hasOwnScrollView
+      footer={footer}
       onDismiss={onDismiss}
     >
       <TemplateList

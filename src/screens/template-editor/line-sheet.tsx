@@ -87,7 +87,7 @@ export function LineSheet({ item, index, itemCount, onChange, onMove, onDismiss 
       <ConfirmDialog
         isVisible={isDiscardDialogVisible}
         title="Discard changes?"
-        message="The line can’t be saved like this. Discarding puts it back as it was."
+        message="The line can’t be saved like this."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive

@@ -1,5 +1,6 @@
 import { FlatList } from 'react-native';
 
+import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Row } from '../../components/row';
 import { Sheet } from '../../components/sheet';
@@ -15,6 +16,8 @@ import { AccentProvider } from '../../theme/theme-provider';
 
 interface ListPickerSheetProps {
   template: Template;
+  /** Why the last picked list was refused. */
+  limitMessage: string | null;
   onPick(listId: string): void;
   onCreateList(): void;
   onDismiss(): void;
@@ -23,6 +26,7 @@ interface ListPickerSheetProps {
 /** Asks which list receives the template's items. It is visible while it is mounted. */
 export function ListPickerSheet({
   template,
+  limitMessage,
   onPick,
   onCreateList,
   onDismiss,
@@ -48,6 +52,11 @@ export function ListPickerSheet({
       title="Import into…"
       subtitle={`Adds ${source}.`}
       hasOwnScrollView
+      footer={
+        limitMessage !== null && (
+          <Banner tone="error" icon="alert-circle-outline" message={limitMessage} />
+        )
+      }
       onDismiss={onDismiss}
     >
       <FlatList data={lists} renderItem={({ item }) => <ListRow list={item} onPick={onPick} />} />

@@ -31,9 +31,10 @@ export function TemplateActionSheet({ templateId, onDismiss }: TemplateActionShe
   const navigation = useNavigation();
   const template = useQuery('templates', getTemplate, templateId);
   const [isPickingList, setIsPickingList] = useState(false);
+  const [limitMessage, setLimitMessage] = useState<string | null>(null);
 
   function importIntoList(listId: string) {
-    if (importWithUndo(store, listId, templateId)) {
+    if (importWithUndo(store, listId, templateId, { onOverLimit: setLimitMessage })) {
       onDismiss();
       navigation.navigate('ListDetail', { listId });
     }
@@ -75,6 +76,7 @@ export function TemplateActionSheet({ templateId, onDismiss }: TemplateActionShe
     return (
       <ListPickerSheet
         template={template}
+        limitMessage={limitMessage}
         onPick={importIntoList}
         onCreateList={openNewList}
         onDismiss={onDismiss}

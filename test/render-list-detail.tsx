@@ -24,7 +24,7 @@ export async function renderListDetail(lines) {
 /** Ticks or unticks an item, and waits until its row has moved. */
 export async function toggleItem(title) {
   fireEvent.press(screen.getByRole('checkbox', { name: title }));
-  await act(() => jest.advanceTimersByTimeAsync(durationMs.long));
+  await act(async () => jest.advanceTimersByTime(durationMs.long));
 }
 
 export function getDisplayedTitles({ checked = false } = {}) {

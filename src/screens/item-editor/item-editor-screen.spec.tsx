@@ -111,7 +111,7 @@ describe('moving to another list', () => {
   async function chooseOtherList() {
     const context = await openActiveItem();
     let target;
-    act(() => void (target = seedList(context.store, { name: 'Market' })));
+    await act(async () => void (target = seedList(context.store, { name: 'Market' })));
     await pressButton('List, Weekly shop');
     fireEvent.press(screen.getByRole('radio', { name: 'Market' }));
     return { ...context, targetId: target.listId };

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSharedList } from '../../../test/create-shared-list';
 import { MINUTE_MS } from '../../../test/fakes/fake-clock';
 import { getActiveTitles } from '../../../test/item-factories';
+import { flushPromises } from '../../../test/render-app';
 import {
   getDisplayedTitles,
   openListDetail,
@@ -11,9 +12,10 @@ import {
 } from '../../../test/render-list-detail';
 import { pressButton } from '../../../test/screen-actions';
 
-function runAccessibilityAction(title, actionName) {
+async function runAccessibilityAction(title, actionName) {
   const row = screen.getByRole('checkbox', { name: title });
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+  await flushPromises();
 }
 
 describe('ticking', () => {
@@ -21,6 +23,7 @@ describe('ticking', () => {
     const { store, listId } = await renderListDetail({ active: ['Milk', 'Eggs'] });
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Milk' }));
+    await flushPromises();
 
     expect(getActiveTitles(store, listId)).toEqual(['Eggs']);
     expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
@@ -112,7 +115,7 @@ describe('accessibility actions', () => {
   ])('runs %s', async (actionName, expectedTitles) => {
     await renderListDetail({ active: ['Milk', 'Eggs', 'Tea'] });
 
-    runAccessibilityAction('Eggs', actionName);
+    await runAccessibilityAction('Eggs', actionName);
 
     expect(getDisplayedTitles()).toEqual(expectedTitles);
   });
@@ -120,7 +123,7 @@ describe('accessibility actions', () => {
   it('opens the editor', async () => {
     await renderListDetail({ active: ['Milk'] });
 
-    runAccessibilityAction('Milk', 'edit');
+    await runAccessibilityAction('Milk', 'edit');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Milk');
   });

@@ -1,24 +1,26 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTitles, getActiveTitles } from '../../../test/item-factories';
+import { flushPromises } from '../../../test/render-app';
 import { getDisplayedTitles, renderListDetail } from '../../../test/render-list-detail';
-import { pressButton } from '../../../test/screen-actions';
+import { enterText, pressButton } from '../../../test/screen-actions';
 import { getItem, getItemCount, getItems } from '../../db/item-queries';
 import { updateItem } from '../../db/items';
 
 const getField = () => screen.getByLabelText('Add an item');
-const typeText = (text) => fireEvent.changeText(getField(), text);
+const typeText = (text) => enterText('Add an item', text);
 
-function submitText(text) {
-  typeText(text);
+async function submitText(text) {
+  await typeText(text);
   fireEvent(getField(), 'submitEditing', { nativeEvent: { text } });
+  await flushPromises();
 }
 
 describe('quick add', () => {
   it('adds the item on Return and clears the field', async () => {
     await renderListDetail();
 
-    submitText('Milk');
+    await submitText('Milk');
 
     expect(getDisplayedTitles()).toEqual(['Milk']);
     expect(getField()).toHaveDisplayValue('');
@@ -29,7 +31,7 @@ describe('quick add', () => {
     const { onChangeText, onSubmitEditing } = getField().props;
     let nativeText = '';
 
-    act(() => {
+    await act(async () => {
       for (const title of createTitles(10)) {
         for (const character of title) {
           nativeText += character;
@@ -44,9 +46,9 @@ describe('quick add', () => {
 
   it('treats a line break inside the text as Return', async () => {
     await renderListDetail();
-    typeText('Oat milk');
+    await typeText('Oat milk');
 
-    typeText('Oat\n milk');
+    await typeText('Oat\n milk');
 
     expect(getDisplayedTitles()).toEqual(['Oat milk']);
   });
@@ -54,7 +56,7 @@ describe('quick add', () => {
   it('ignores blank input silently', async () => {
     const { store, listId } = await renderListDetail();
 
-    submitText('  \u200b ');
+    await submitText('  \u200b ');
 
     expect(getItemCount(store, listId)).toBe(0);
     expect(screen.queryByRole('alert')).toBeNull();
@@ -64,7 +66,7 @@ describe('quick add', () => {
     await renderListDetail();
     const overlongLine = 'a'.repeat(201);
 
-    typeText(`Milk\n${overlongLine}\nEggs`);
+    await typeText(`Milk\n${overlongLine}\nEggs`);
 
     expect(getDisplayedTitles()).toEqual(['Milk', 'Eggs']);
     expect(getField()).toHaveDisplayValue(overlongLine);
@@ -73,7 +75,7 @@ describe('quick add', () => {
 
   it('clears refused text with one tap', async () => {
     await renderListDetail();
-    typeText('a'.repeat(201));
+    await typeText('a'.repeat(201));
 
     await pressButton('Clear text');
 
@@ -82,7 +84,7 @@ describe('quick add', () => {
 
   it('asks before leaving with text that was not added', async () => {
     await renderListDetail();
-    typeText('Milk');
+    await typeText('Milk');
 
     await pressButton('Back');
 
@@ -92,7 +94,7 @@ describe('quick add', () => {
   it('keeps the text and says why at 500 active items', async () => {
     await renderListDetail({ active: createTitles(500) });
 
-    submitText('Milk');
+    await submitText('Milk');
 
     expect(screen.getByText(/A list holds 500 open items/)).toBeOnTheScreen();
     expect(getField()).toHaveDisplayValue('Milk');
@@ -100,7 +102,7 @@ describe('quick add', () => {
 
   it('sets the recurrence from a trailing interval', async () => {
     const { store, listId } = await renderListDetail();
-    typeText('Feed the fish every 2 days');
+    await typeText('Feed the fish every 2 days');
     expect(screen.getByRole('button', { name: 'Every 2 days' })).toBeOnTheScreen();
 
     await pressButton('Add');
@@ -112,20 +114,20 @@ describe('quick add', () => {
 
   it('keeps the interval as text for one item after a tap on its chip', async () => {
     await renderListDetail();
-    typeText('Read One a Day every day');
+    await typeText('Read One a Day every day');
 
     await pressButton('Every day');
     await pressButton('Add');
-    submitText('Walk every day');
+    await submitText('Walk every day');
 
     expect(getDisplayedTitles()).toEqual(['Read One a Day every day', 'Walk']);
   });
 
   it('reopens a suggested item with its note and recurrence', async () => {
     const { store, listId, doneIds } = await renderListDetail({ done: ['Café beans every week'] });
-    act(() => updateItem(store, doneIds[0], { note: 'Dark roast' }));
+    await act(async () => updateItem(store, doneIds[0], { note: 'Dark roast' }));
     const doneItem = getItem(store, doneIds[0]);
-    typeText('CAFE');
+    await typeText('CAFE');
 
     await pressButton('Add “Café beans” again');
 
@@ -137,7 +139,7 @@ describe('quick add', () => {
 
   it('points out an active title and still adds it', async () => {
     await renderListDetail({ active: ['Milk'] });
-    typeText('milk');
+    await typeText('milk');
     expect(screen.getByText('Already on the list')).toBeOnTheScreen();
 
     await pressButton('Add');

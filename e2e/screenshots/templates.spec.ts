@@ -46,6 +46,14 @@ test.describe('tab', () => {
     await capture(page, 'templates-list-picker-empty');
   });
 
+  test('list picker refusing a full list', async ({ device, page, capture }) => {
+    await device.seed(withList('Stocktake', buildTitles(500)));
+    await openTemplateSheet(page, 'Travel');
+    await getButton(page, 'Import into…').click();
+    await getSummaryButton(page.getByRole('dialog'), 'Stocktake').click();
+    await capture(page, 'templates-list-picker-limit');
+  });
+
   test('search', async ({ device, page, capture }) => {
     await device.seed(MANY_SEED);
     await openTab(page, 'Templates');

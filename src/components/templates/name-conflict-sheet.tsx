@@ -12,6 +12,7 @@ import { useTemplateSummary } from '../../providers/use-templates';
 import { Button } from '../button';
 import { Card } from '../card';
 import { Sheet } from '../sheet';
+import { Text } from '../text';
 import { showToast } from '../toast';
 import { tryWrite } from '../try-write';
 import { TemplateOverview } from './template-overview';
@@ -57,12 +58,10 @@ export function NameConflictSheet({
   }
 
   return (
-    <Sheet
-      isVisible
-      title={`${quoteText(existing.name, 24)} already exists`}
-      subtitle={`Replace its items with this list’s, or keep both and save the new one as ${quoteText(uniqueName)}.`}
-      onDismiss={onDismiss}
-    >
+    <Sheet isVisible title={`${quoteText(existing.name, 24)} already exists`} onDismiss={onDismiss}>
+      <Text variant="detail" color="onSurfaceVariant">
+        {`Replace its items with this list’s, or keep both and save the new one as ${quoteText(uniqueName)}.`}
+      </Text>
       {summary && (
         <Card>
           <TemplateOverview summary={summary} isCompact />

@@ -141,7 +141,7 @@ test('account deletion leaves nothing on the device, on the server or with membe
   await owner.seed({ templates: [{ name: 'Travel', items: ['Passport'] }] });
   await selectListMenuAction(page, 'Reminders');
   await page.getByRole('switch', { name: 'Remind me' }).click();
-  await expect.poll(() => owner.getStorageJson('dev.notifications')).not.toEqual([]);
+  await expect.poll(() => owner.getStorageJson('dev.notifications')).toHaveProperty('0.listId');
   await owner.launch();
   await linkEmail(page, mailbox, address);
   const { userId, refreshToken } = await owner.getTokens();

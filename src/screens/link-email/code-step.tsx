@@ -64,7 +64,7 @@ export function CodeStep({ initialCode, recipient, onConfirm, onChangeAddress }:
         message={
           isFromLink
             ? 'The code from your link is filled in.'
-            : `Enter the code or open the link we sent to\n${recipient ?? 'your address'}`
+            : `Use the code or link we sent to\n${recipient ?? 'your address'}`
         }
       >
         <CodeField

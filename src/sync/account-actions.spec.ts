@@ -211,6 +211,16 @@ describe('deleting the account', () => {
     expect(getListRemovals(device.store)).toEqual([]);
   });
 
+  it('does not report success when its tokens were refused before the request', async () => {
+    const { device } = await createDeviceWithList('Weekly shop');
+    device.server.revokeAllTokens();
+
+    expect(await device.runtime.account.deleteAccount()).toEqual({ status: 'needsReconnect' });
+    await device.sync();
+
+    expect(getListNames(device)).toEqual(['Weekly shop']);
+  });
+
   it('does not report success for an account that it has no tokens for', async () => {
     const { device } = await createDeviceWithList('Weekly shop');
     await device.tokenStore.clear();

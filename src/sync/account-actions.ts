@@ -4,7 +4,7 @@ import { updateProfile } from '../db/apply-change';
 import { getProfile, setDisplayName, type Profile } from '../db/profile';
 import { bindToAccount, copyDataToAccount } from '../db/sync/account-data';
 import { updateSyncState } from '../db/sync/sync-state';
-import { ensureAccount, isRefreshRefused, wipeDevice } from './account-binding';
+import { ensureAccount, isDeletionConfirmed, wipeDevice } from './account-binding';
 import type { AccountResult, ConfirmLinkResult, StartLinkResult } from './action-results';
 import { runAction, type ActionDependencies } from './run-action';
 import type { Synchronize } from './sync-engine';
@@ -71,11 +71,12 @@ export class AccountActions {
     return runAction(this.dependencies, {}, async () => {
       try {
         await ensureAccount(store, session);
+        // Once the tokens are known to be valid, a later refusal can only mean the deletion.
+        await session.refresh();
         updateSyncState(store, { isDeletingAccount: true });
         await accountApi.deleteAccount(session);
       } catch (error) {
-        // The account is already gone, perhaps through an attempt whose response was lost.
-        if (!isRefreshRefused(error)) {
+        if (!isDeletionConfirmed(store, error)) {
           throw error;
         }
       }

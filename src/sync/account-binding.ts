@@ -34,8 +34,10 @@ export function followAccountMerge(store: Store, previousUserId: string, userId:
   }
 }
 
-export function isRefreshRefused(error: unknown): boolean {
-  return error instanceof SessionError && error.reason === 'refreshRefused';
+/** A refused refresh after a deletion request means that only the request's response was lost. */
+export function isDeletionConfirmed(store: Store, error: unknown): boolean {
+  const isRefreshRefused = error instanceof SessionError && error.reason === 'refreshRefused';
+  return isRefreshRefused && getSyncState(store).isDeletingAccount;
 }
 
 /** The database goes first: leftover tokens are refused and replaced, as after a reinstall. */

@@ -5,7 +5,7 @@ import { applyPull } from '../db/sync/apply-pull';
 import { getLastSequence, readBatch } from '../db/sync/outbox-queries';
 import { applyPushResults, recordFailedAttempt } from '../db/sync/push-results';
 import { getSyncState } from '../db/sync/sync-state';
-import { ensureAccount, isRefreshRefused, wipeDevice } from './account-binding';
+import { ensureAccount, isDeletionConfirmed, wipeDevice } from './account-binding';
 
 /**
  * Pushes the outbox, then pulls. It throws at the first failure, so a pull is never applied while
@@ -21,8 +21,7 @@ export async function runSyncCycle(
     await pushOutbox(store, session);
     await pullAndApply(store, session, isSnapshot);
   } catch (error) {
-    // The deletion succeeded, and only its response was lost.
-    if (isRefreshRefused(error) && getSyncState(store).isDeletingAccount) {
+    if (isDeletionConfirmed(store, error)) {
       return wipeDevice(store, session);
     }
     throw error;

@@ -1,6 +1,7 @@
 const MINUTE_MS = 60_000;
 const HOUR_MS = 3_600_000;
 const DAY_MS = 86_400_000;
+const MAX_QUOTED_NAME_COUNT = 3;
 
 // A flag, or one code point with its combining marks, skin tone, tags and joined code points.
 const FIRST_GRAPHEME =
@@ -38,4 +39,16 @@ export function quoteText(text: string, maxLength = 60): string {
   const codePoints = Array.from(text);
   const isCut = codePoints.length > maxLength;
   return `“${isCut ? `${codePoints.slice(0, maxLength).join('').trimEnd()}…` : text}”`;
+}
+
+/** Returns, for example, “A”, “B” and “C”, or “A”, “B”, “C” and 2 more. */
+export function quoteNames(
+  names: string[],
+  formatOmitted = (count: number) => `${count} more`,
+): string {
+  const parts = names.slice(0, MAX_QUOTED_NAME_COUNT).map((name) => quoteText(name));
+  if (names.length > MAX_QUOTED_NAME_COUNT) {
+    parts.push(formatOmitted(names.length - MAX_QUOTED_NAME_COUNT));
+  }
+  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
 }

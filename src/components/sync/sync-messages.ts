@@ -1,8 +1,6 @@
-import { formatCount, quoteText } from '../../domain/format';
+import { formatCount, quoteNames } from '../../domain/format';
 import type { ListRemovalNotice, LostTextNotice } from '../../domain/notice';
 import type { SyncError } from '../../domain/sync-error';
-
-const MAX_QUOTED_NAME_COUNT = 3;
 
 const NO_CONNECTION_MESSAGE = 'No connection. Your changes will sync when you’re back online.';
 
@@ -30,7 +28,7 @@ export function describeSyncProblem(
 }
 
 export function describeListRemovals(removals: ListRemovalNotice[]): string {
-  const names = formatNames(removals.map((removal) => removal.listName));
+  const names = quoteNames(removals.map((removal) => removal.listName));
   if (removals.length > 1) {
     return `You no longer have access to ${names}.`;
   }
@@ -45,7 +43,7 @@ export function describeListRemovals(removals: ListRemovalNotice[]): string {
 }
 
 export function describeLostText(losses: LostTextNotice[]): { title: string; message: string } {
-  const names = formatNames(
+  const names = quoteNames(
     losses.map((loss) => (loss.kind === 'itemLost' ? loss.item.title : loss.template.name)),
   );
   const isSingle = losses.length === 1;
@@ -58,13 +56,4 @@ export function describeLostText(losses: LostTextNotice[]): { title: string; mes
       : `${formatCount(losses.length, 'edit')} weren’t saved`,
     message: `${cause} Restore brings ${isSingle ? 'it' : 'them'} back with what you typed.`,
   };
-}
-
-/** Returns, for example, “A”, “B” and “C”, or “A”, “B”, “C” and 2 more. */
-function formatNames(names: string[]): string {
-  const parts = names.slice(0, MAX_QUOTED_NAME_COUNT).map((name) => quoteText(name));
-  if (names.length > MAX_QUOTED_NAME_COUNT) {
-    parts.push(`${names.length - MAX_QUOTED_NAME_COUNT} more`);
-  }
-  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
 }

@@ -67,7 +67,9 @@ test.describe('in a short list', () => {
     await getButton(page, 'Done · 1').click();
     const expectedBox = await getItem(page, 'Rice').boundingBox();
 
-    await dragOnto(getItem(page, 'Rice'), getItem(page, 'Jam'));
+    const touch = await startLongPress(getItem(page, 'Rice'));
+    await touch.moveBy(0, 95);
+    await touch.release();
 
     await expect.poll(() => getItem(page, 'Rice').boundingBox()).toEqual(expectedBox);
   });

@@ -39,7 +39,9 @@ export function QuickAdd({ listId, autoFocus, onItemAdded }: QuickAddProps) {
     } else {
       AccessibilityInfo.announceForAccessibility(message);
     }
-    itemIds.slice(0, 1).forEach(onItemAdded);
+    if (itemIds[0] !== undefined) {
+      onItemAdded(itemIds[0]);
+    }
   }
 
   function submitItems(items: NewItem[]) {

@@ -50,7 +50,8 @@ export function useRowActions(listId: string, freezeControls: FreezeControls): R
       moveItemBy(item, offset) {
         const activeIds = getActiveItemIds(store, listId);
         const index = activeIds.indexOf(item.id) + offset;
-        if (index in activeIds && tryWrite(() => moveItem(store, item.id, index))) {
+        const isInRange = index >= 0 && index < activeIds.length;
+        if (isInRange && tryWrite(() => moveItem(store, item.id, index))) {
           AccessibilityInfo.announceForAccessibility(
             `Position ${index + 1} of ${activeIds.length}`,
           );

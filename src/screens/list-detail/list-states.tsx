@@ -11,7 +11,7 @@ import { getListTopic } from '../../db/topics';
 import { useQuery } from '../../providers/use-query';
 import { spacing } from '../../theme/metrics';
 
-const CAPTURE_HINT = 'Type an item, or paste a whole list. Add “every 3 days” to repeat it.';
+const CAPTURE_HINT = 'Type an item, or paste a whole list.\nAdd “every 3 days” to repeat it.';
 
 export function NoItemsState({ listId }: { listId: string }) {
   const hasTemplates = useQuery('templates', getTemplateHeaders).length > 0;

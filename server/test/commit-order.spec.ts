@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildItemCreate, buildMany, buildTemplateCreate, buildUpsert } from './support/changes.js';
 import { setUpServer } from './support/test-server.js';
 import { createSharedList, createUserWithList, type TestUser } from './support/test-user.js';
-import { closeWriteGate, waitUntilBlocked } from './support/write-gate.js';
+import { blockWrites, waitUntilBlocked } from './support/table-lock.js';
 
 const server = await setUpServer();
 const { database } = server;
@@ -14,13 +14,13 @@ async function pullDuringWrite(
   write: () => PromiseLike<unknown>,
 ) {
   const cursor = await reader.getCursor();
-  const gate = await closeWriteGate(database, blockedTable);
+  const tableLock = await blockWrites(database, blockedTable);
   const pendingWrite = Promise.resolve(write());
   await waitUntilBlocked(database, 1);
 
   const pendingPull = reader.pull(cursor);
   await waitUntilBlocked(database, 2);
-  await gate.open();
+  await tableLock.release();
   await pendingWrite;
   return pendingPull;
 }
@@ -69,14 +69,14 @@ describe('a write that commits late', () => {
   it('does not delay an unrelated user', async () => {
     const { owner, listId } = await createUserWithList(server);
     const unrelated = await createUserWithList(server);
-    const gate = await closeWriteGate(database, 'items');
+    const tableLock = await blockWrites(database, 'items');
     const pendingPush = owner.push(buildItemCreate(listId));
     await waitUntilBlocked(database, 1);
 
     await unrelated.owner.push(buildUpsert('list', unrelated.listId, { name: 'Garden' }));
 
     expect((await unrelated.owner.pull()).lists).toMatchObject([{ name: 'Garden' }]);
-    await gate.open();
+    await tableLock.release();
     await pendingPush;
   });
 });
@@ -84,13 +84,13 @@ describe('a write that commits late', () => {
 describe('concurrent requests', () => {
   it('refuses a push that waited for the removal of its author', async () => {
     const { owner, member, listId } = await createSharedList(server);
-    const gate = await closeWriteGate(database, 'invite_codes');
+    const tableLock = await blockWrites(database, 'invite_codes');
     const pendingRemoval = Promise.resolve(owner.removeMember(listId, member));
     await waitUntilBlocked(database, 1);
 
     const pendingPush = member.push(buildItemCreate(listId));
     await waitUntilBlocked(database, 2);
-    await gate.open();
+    await tableLock.release();
     await pendingRemoval;
 
     expect(await pendingPush).toEqual(['forbidden']);
@@ -113,7 +113,7 @@ describe('concurrent requests', () => {
 
   it('applies nothing of a batch whose connection dies before the commit', async () => {
     const { owner, listId } = await createUserWithList(server);
-    const gate = await closeWriteGate(database, 'change_results');
+    const tableLock = await blockWrites(database, 'change_results');
     const pendingResponse = Promise.resolve(
       owner.request('post', '/sync/push', { changes: [buildItemCreate(listId)] }),
     );
@@ -127,7 +127,7 @@ describe('concurrent requests', () => {
       statusCode: 500,
       errorCode: 'internal_error',
     });
-    await gate.open();
+    await tableLock.release();
     expect(await owner.getItemTitles()).toEqual([]);
   });
 });

@@ -7,7 +7,7 @@ import { createTestDatabase, runAdminStatement } from './support/test-database.j
 import { setUpServer, startServer } from './support/test-server.js';
 import { openSocket } from './support/test-socket.js';
 import { createUser, createUserWithList } from './support/test-user.js';
-import { closeWriteGate, waitUntilBlocked } from './support/write-gate.js';
+import { blockWrites, waitUntilBlocked } from './support/table-lock.js';
 
 const server = await setUpServer();
 const { database } = server;
@@ -49,7 +49,7 @@ describe('shutdown', () => {
   it('finishes a push that is in progress on a keep-alive connection', async () => {
     const stoppingServer = await startServer(database);
     const { owner, listId } = await createUserWithList(stoppingServer);
-    const gate = await closeWriteGate(database, 'items');
+    const tableLock = await blockWrites(database, 'items');
     const pendingResponse = Promise.resolve(
       owner
         .request('post', '/sync/push', { changes: [buildItemCreate(listId)] })
@@ -59,7 +59,7 @@ describe('shutdown', () => {
 
     const pendingShutdown = stoppingServer.app.close();
     await expect.poll(() => stoppingServer.app.getHttpServer().listening).toBe(false);
-    await gate.open();
+    await tableLock.release();
 
     expect((await pendingResponse).body.results).toMatchObject([{ status: 'ok' }]);
     await pendingShutdown;

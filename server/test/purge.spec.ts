@@ -5,7 +5,7 @@ import { buildDelete, buildItemCreate } from './support/changes.js';
 import { dumpTables } from './support/table-dump.js';
 import { setUpServer } from './support/test-server.js';
 import { createSharedList, createUserWithList } from './support/test-user.js';
-import { closeWriteGate, waitUntilBlocked } from './support/write-gate.js';
+import { blockWrites, waitUntilBlocked } from './support/table-lock.js';
 
 const server = await setUpServer();
 const { database, sql } = server;
@@ -89,13 +89,13 @@ describe('the purge job', () => {
   });
 
   it('returns at once while another run is in progress', async () => {
-    const gate = await closeWriteGate(database, 'items');
+    const tableLock = await blockWrites(database, 'items');
     const firstRun = purgeService.purgeExpiredRows();
     await waitUntilBlocked(database, 1);
 
     await expect(purgeService.purgeExpiredRows()).resolves.toBeUndefined();
 
-    await gate.open();
+    await tableLock.release();
     await firstRun;
   });
 });

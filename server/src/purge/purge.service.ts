@@ -14,7 +14,7 @@ const EXPIRED_ROW_RETENTION_MS = DAY_MS;
 export class PurgeService {
   constructor(private readonly database: Database) {}
 
-  /** Every instance schedules this job. One that finds it running elsewhere skips its turn. */
+  /** Every instance schedules this job. One that finds it running elsewhere skips that run. */
   @Cron(CronExpression.EVERY_HOUR)
   async purgeExpiredRows(): Promise<void> {
     await this.database.runTransaction(async (transaction) => {

@@ -16,7 +16,7 @@ export class RateLimitService {
     @Inject(CONFIG) private readonly config: Config,
   ) {}
 
-  /** Counts one hit per subject. The first subject over its limit throws, and spares the rest. */
+  /** Counts one hit per subject. Throws at the first subject over its limit. */
   async consumeQuota<Action extends LimitedAction>(
     action: Action,
     subjects: Subjects<Action>,

@@ -37,7 +37,7 @@ export class RealtimeGateway implements OnGatewayConnection<WebSocket>, OnModule
     const claims = token ? this.tokenService.verifyAccessToken(token) : null;
     if (!claims) return socket.close(CLOSE_CODES.unauthorized);
 
-    // Registering before the query leaves no gap in which an event could pass the socket by.
+    // Registering before the query leaves no gap in which an event could be missed.
     this.registerSocket(socket, claims.sub, claims.exp * 1000);
     try {
       const [user] = await this.database.run(selectUserAndClock({ userId: claims.sub }));

@@ -2,23 +2,23 @@ import { expect, onTestFinished } from 'vitest';
 import type { TestDatabase } from './test-database.js';
 
 /**
- * Blocks every write to `table` until `open` is called. A request that writes to it then stops
+ * Blocks every write to `table` until `release` is called. A request that writes to it then stops
  * with its locks held and its stamp taken, but uncommitted.
  */
-export async function closeWriteGate({ sql }: TestDatabase, table: string) {
+export async function blockWrites({ sql }: TestDatabase, table: string) {
   const connection = await sql.reserve();
   await connection`begin`;
   await connection`lock table ${sql(table)} in share mode`;
 
-  let isOpen = false;
-  async function open() {
-    if (isOpen) return;
-    isOpen = true;
+  let isReleased = false;
+  async function release() {
+    if (isReleased) return;
+    isReleased = true;
     await connection`commit`;
     connection.release();
   }
-  onTestFinished(open);
-  return { open };
+  onTestFinished(release);
+  return { release };
 }
 
 export async function waitUntilBlocked({ sql }: TestDatabase, expectedCount: number) {

@@ -166,7 +166,11 @@ test('an offline edit of an item that was deleted meanwhile can be restored', as
   await expectActiveTitles(member.page, ['Oat milk']);
 });
 
-test('full storage shows an error and keeps the typed title', async ({ device, page }) => {
+test('full storage shows an error and keeps the typed title', async ({
+  device,
+  page,
+  pageErrors,
+}) => {
   await createList(page, 'Weekly shop');
   await waitUntilSynced(page);
   const quickAddField = getTextbox(page, 'Add an item');
@@ -177,6 +181,7 @@ test('full storage shows an error and keeps the typed title', async ({ device, p
 
   await expect(page.getByRole('alert')).toContainText('Couldn’t save on this phone');
   await expect(quickAddField).toHaveValue('Milk');
+  expect(pageErrors.splice(0)).toEqual([expect.stringContaining('A local write failed')]);
   await device.setStorageFull(false);
   await quickAddField.press('Enter');
   await expectActiveTitles(page, ['Milk']);

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import type { TestDevice } from './create-test-device';
 import { createErrorResponse } from './fakes/fake-server';
 import { flushPromises, renderApp } from './render-app';
-import { pressButton } from './screen-actions';
+import { openTab, pressButton } from './screen-actions';
 import { interceptOnce } from './sync-helpers';
 
 export function getButton(name) {
@@ -40,8 +40,7 @@ export async function openListScreen(device: TestDevice, menuEntry: string) {
 
 export async function openSettings(device?: TestDevice) {
   const renderedDevice = await renderApp(device);
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-  await flushPromises();
+  await openTab('Settings');
   return renderedDevice;
 }
 

@@ -1,10 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { flushPromises } from './render-app';
+import { openTab } from './screen-actions';
 
 export async function openTemplatesTab() {
-  await userEvent.press(screen.getByRole('tab', { name: 'Templates' }));
-  await flushPromises();
+  await openTab('Templates');
 }
 
 /** Returns the accessible names of the buttons whose name matches `pattern`, in screen order. */

@@ -59,12 +59,13 @@ test('new list', async ({ device, page, capture }) => {
   await capture(page, 'list-new-discard');
 });
 
-test('new list with full storage', async ({ device, page, capture }) => {
+test('new list with full storage', async ({ device, page, pageErrors, capture }) => {
   await waitUntilSynced(page);
   await getButton(page, 'New list').click();
   await getTextbox(page, 'List name').fill('Camping');
   await device.setStorageFull(true);
   await capture(page, 'list-new-failed', { prepare: () => getButton(page, 'Save').click() });
+  expect(pageErrors.splice(0)).toContainEqual(expect.stringContaining('A local write failed'));
 });
 
 test('edit and delete a list', async ({ device, page, capture }) => {

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { radius, size } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { Control } from './control';
 import type { TouchableProps } from './touchable';
 
 /** A bordered surface without padding. */
@@ -23,8 +24,7 @@ export function Card({ style, ...props }: ViewProps) {
 export function PressableCard({ style, ...props }: TouchableProps) {
   const { colors } = useTheme();
   return (
-    <Pressable
-      role="button"
+    <Control
       {...props}
       style={({ pressed }) => [
         styles.card,

@@ -2,6 +2,8 @@ import { createContext, useContext, useEffect, useId, useState, type ReactNode }
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useOpenerFocus } from './use-opener-focus';
+
 type UpdateOverlayIds = (update: (overlayIds: string[]) => string[]) => void;
 
 const UpdateOverlayIdsContext = createContext<UpdateOverlayIds>(() => {});
@@ -10,11 +12,13 @@ const TopOverlayIdContext = createContext<string | undefined>(undefined);
 /** Renders sheets and dialogs above `children`, which screen readers skip while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  const hasOverlay = overlayIds.length > 0;
+  useOpenerFocus(hasOverlay);
   return (
     <UpdateOverlayIdsContext value={setOverlayIds}>
       <TopOverlayIdContext value={overlayIds.at(-1)}>
         <Portal.Host>
-          <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
+          <View aria-hidden={hasOverlay} collapsable={false} style={styles.content}>
             {children}
           </View>
         </Portal.Host>

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, type Text as NativeText } from 'react-native';
+import type { Text as NativeText } from 'react-native';
 
+import { FOCUS_DELAY_MS, moveScreenReaderFocus } from './screen-reader-focus';
 import { Text } from './text';
 
 /** The heading of a sheet or dialog. It takes the screen reader's focus when it appears. */
@@ -8,16 +9,14 @@ export function OverlayTitle({ title, maxLineCount }: { title: string; maxLineCo
   const titleRef = useRef<NativeText>(null);
 
   useEffect(() => {
-    void AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) => {
-      if (isEnabled && titleRef.current) {
-        AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, 'focus');
-      }
-    });
+    const timer = setTimeout(() => moveScreenReaderFocus(titleRef.current), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   return (
     <Text
       ref={titleRef}
+      accessible
       role="heading"
       aria-level={2}
       variant="subhead"

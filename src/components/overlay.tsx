@@ -58,6 +58,9 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
           aria-label={label}
           aria-hidden={!isTop}
           onAccessibilityEscape={onDismiss}
+          // A flattened view receives no escape gesture, and re-parents its children, which blurs
+          // a text input, whenever `aria-hidden` changes.
+          collapsable={false}
           style={StyleSheet.absoluteFill}
         >
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>

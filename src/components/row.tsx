@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { opacity, size, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { Control } from './control';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import type { TouchableProps } from './touchable';
@@ -57,8 +58,7 @@ export function Row({
     return <View style={[styles.row, style]}>{content}</View>;
   }
   return (
-    <Pressable
-      role="button"
+    <Control
       aria-label={subtitle === undefined ? title : `${title}, ${subtitle}`}
       disabled={isDisabled}
       {...props}
@@ -70,7 +70,7 @@ export function Row({
       ]}
     >
       {content}
-    </Pressable>
+    </Control>
   );
 }
 

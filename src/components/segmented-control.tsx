@@ -28,6 +28,8 @@ export function SegmentedControl<Value extends string>({
     >
       {options.map((option) => {
         const isSelected = option.value === value;
+        // Android loses the radius of a view that gains its background after it has mounted.
+        const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
         return (
           <Touchable
             key={option.value}
@@ -36,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+            <View style={[styles.segment, { backgroundColor }]}>
               <Text
                 variant={isSelected ? 'detailStrong' : 'detailMedium'}
                 color={isSelected ? 'onPrimary' : 'onSurface'}

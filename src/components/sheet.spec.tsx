@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { renderComponent } from '../../test/render-component';
 import { pressButton } from '../../test/screen-actions';
@@ -8,6 +8,7 @@ import { getTheme } from '../theme/theme';
 import { AccentProvider } from '../theme/theme-provider';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
+import { FOCUS_DELAY_MS } from './screen-reader-focus';
 import { MenuRow, Sheet } from './sheet';
 
 function MenuExample(dialogProps) {
@@ -85,6 +86,35 @@ it('ignores the backdrop of a dialog that requires an answer', async () => {
   await pressButton('Dismiss');
 
   expect(screen.getByText('Delete Travel?')).toBeOnTheScreen();
+});
+
+describe('screen reader focus', () => {
+  /** Returns the props of the view that is focused once the transition has ended. */
+  function getFocusedProps() {
+    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+    act(() => jest.advanceTimersByTime(FOCUS_DELAY_MS));
+    return AccessibilityInfo.sendAccessibilityEvent.mock.lastCall?.[0].props;
+  }
+
+  it('moves to the title of a sheet that has slid in', async () => {
+    await openSheet();
+
+    expect(getFocusedProps()).toMatchObject({ role: 'heading', children: 'Travel' });
+  });
+
+  it('returns to the opener when the sheet closes', async () => {
+    await openSheet();
+
+    await pressButton('Dismiss');
+
+    expect(getFocusedProps()).toMatchObject({ accessibilityLabel: 'Open' });
+  });
+});
+
+it('keeps a native view for the escape gesture', async () => {
+  await openSheet();
+
+  expect(screen.getByLabelText('Travel')).toHaveProp('collapsable', false);
 });
 
 if (Platform.OS === 'android') {

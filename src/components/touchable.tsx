@@ -1,6 +1,7 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 
 import { opacity } from '../theme/metrics';
+import { Control } from './control';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -9,8 +10,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** A button, unless `role` says otherwise, that dims while it is pressed or disabled. */
 export function Touchable({ style, ...props }: TouchableProps) {
   return (
-    <Pressable
-      role="button"
+    <Control
       {...props}
       style={({ pressed }) => [
         props.disabled && { opacity: opacity.disabled },

@@ -4,6 +4,13 @@ import { tryWrite } from './try-write';
 
 jest.mock('./toast', () => ({ showErrorToast: jest.fn() }));
 
+beforeEach(() => {
+  jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => {})
+    .mockClear();
+});
+
 function throwError(error) {
   return () => {
     throw error;
@@ -34,4 +41,18 @@ it('shows advice in place of the message of any other error', () => {
   tryWrite(throwError(new Error('SQLITE_FULL')));
 
   expect(showErrorToast).toHaveBeenLastCalledWith(expect.stringMatching(/^Couldn’t save/));
+});
+
+it('logs the cause of an unexpected error', () => {
+  const error = new Error('SQLITE_FULL');
+
+  tryWrite(throwError(error));
+
+  expect(console.error).toHaveBeenCalledWith('A local write failed', error);
+});
+
+it('does not log a limit error', () => {
+  tryWrite(throwError(new LimitError('This list is full.')));
+
+  expect(console.error).not.toHaveBeenCalled();
 });

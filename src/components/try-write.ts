@@ -15,9 +15,18 @@ export function tryWrite<Result>(
   try {
     result = write();
   } catch (error) {
-    showErrorToast(error instanceof LimitError ? error.message : STORAGE_ERROR_MESSAGE);
+    reportWriteError(error);
     return false;
   }
   onSuccess?.(result);
   return true;
+}
+
+function reportWriteError(error: unknown): void {
+  if (error instanceof LimitError) {
+    showErrorToast(error.message);
+  } else {
+    console.error('A local write failed', error);
+    showErrorToast(STORAGE_ERROR_MESSAGE);
+  }
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/icon';
 import { Text } from '../components/text';
@@ -14,6 +14,9 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Templates: 'content-copy',
   Settings: 'cog-outline',
 };
+
+// iOS has no trait for the `tab` role, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
@@ -53,7 +56,7 @@ function Tab({ name, isSelected, onPress }: TabProps) {
   const { colors } = useTheme();
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={name}
       aria-selected={isSelected}
       onPress={onPress}

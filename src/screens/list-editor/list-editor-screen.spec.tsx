@@ -84,6 +84,7 @@ describe('New list', () => {
   it('keeps the name when the write fails', async () => {
     const { store } = await openNewList();
     await enterText('List name', 'Weekly shop');
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     jest.spyOn(store.database, 'transaction').mockImplementationOnce(() => {
       throw new Error('database or disk is full');
     });

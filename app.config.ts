@@ -48,7 +48,8 @@ const CONFIG: ExpoConfig = {
   },
   plugins: [
     'expo-background-task',
-    'expo-localization',
+    // The interface is English only, but Android would mirror it on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { TestDevice } from './create-test-device';
 import { createErrorResponse } from './fakes/fake-server';
-import { flushPromises, renderApp } from './render-app';
+import { renderApp } from './render-app';
 import { openTab, pressButton } from './screen-actions';
 import { interceptOnce } from './sync-helpers';
 

@@ -8,7 +8,7 @@ import {
 import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { countCodePoints } from '../domain/text';
-import { radius, size, spacing } from '../theme/metrics';
+import { MAX_FONT_SCALE, radius, size, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { typography } from '../theme/typography';
 import { Text } from './text';
@@ -73,6 +73,7 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           aria-invalid={hasError}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           selectionColor={colors.textSelection}

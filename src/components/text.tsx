@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../theme/metrics';
 import { useTheme, type ColorToken } from '../theme/theme';
 import { typography, type TextVariant } from '../theme/typography';
 
@@ -15,6 +16,7 @@ export function Text({
   variant = 'body',
   color = 'onSurface',
   isCentered = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...props
 }: TextProps) {
@@ -22,6 +24,7 @@ export function Text({
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { formatDate, formatDateTime, formatTime } from './format-date';
+import { formatDate, formatDateTime, formatTime, formatTimeOfDay } from './format-date';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 
@@ -30,6 +30,23 @@ describe('formatTime', () => {
     setDeviceSettings('de-DE', null);
 
     expect(formatTime(parseLocalTime('2027-01-10T20:05'))).toBe('20:05');
+  });
+});
+
+describe('formatTimeOfDay', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('keeps the time when Intl has another default time zone than Date', () => {
+    setDeviceSettings('en-GB', true);
+    const { DateTimeFormat } = Intl;
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) =>
+          new DateTimeFormat(locale, { ...options, timeZone: options.timeZone ?? 'Asia/Tokyo' }),
+      );
+
+    expect(formatTimeOfDay('08:00')).toBe('08:00');
   });
 });
 

@@ -34,9 +34,3 @@ function getFiringTime(weekday: number, time: string, now: number, weekOffset: n
   const day = today.getDate() + dayOffset;
   return new Date(today.getFullYear(), today.getMonth(), day, hour, minute).getTime();
 }
-
-/** Returns `time` on a fixed day without a daylight-saving change, for formatting. */
-export function toEpochTime(time: string): number {
-  const { hour, minute } = parseTimeOfDay(time);
-  return new Date(2025, 0, 15, hour, minute).getTime();
-}

@@ -28,5 +28,8 @@ export const opacity = { pressed: 0.65, disabled: 0.45 } as const;
 
 export const durationMs = { short: 150, long: 250 } as const;
 
+/** iOS scales text up to 3.6 times, at which a sheet's title leaves no room above the keyboard. */
+export const MAX_FONT_SCALE = 2;
+
 /** Limits the text size in bars, whose height must leave room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;

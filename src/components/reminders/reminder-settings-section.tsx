@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 
 import { getEnabledReminders, type ListReminder } from '../../db/reminders';
-import { formatTime } from '../../domain/format-date';
+import { formatTimeOfDay } from '../../domain/format-date';
 import { formatWeekdays } from '../../domain/reminder';
-import { toEpochTime } from '../../domain/reminder-time';
 import { useList } from '../../providers/use-list';
 import { useQuery } from '../../providers/use-query';
 import { AccentProvider } from '../../theme/theme-provider';
@@ -49,7 +48,7 @@ function ReminderRow({ reminder: { listId, weekdays, time } }: { reminder: ListR
       <Row
         leading={<Tile name={list.name} size={36} />}
         title={list.name}
-        subtitle={`${formatWeekdays(weekdays)} at ${formatTime(toEpochTime(time))}`}
+        subtitle={`${formatWeekdays(weekdays)} at ${formatTimeOfDay(time)}`}
         hasChevron
         onPress={() => navigation.navigate('Reminders', { listId })}
       />

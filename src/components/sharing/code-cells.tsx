@@ -1,4 +1,4 @@
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { INVITE_CODE_LENGTH } from '../../domain/code-input';
 import { radius } from '../../theme/metrics';
@@ -59,12 +59,7 @@ export function CodeCells({ code, cellCount, tone, activeIndex }: CodeCellsProps
 }
 
 const styles = StyleSheet.create({
-  // A code reads left to right in every layout direction.
-  row: {
-    flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row',
-    justifyContent: 'center',
-    gap: 6,
-  },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
   compactRow: { gap: 4 },
   cell: {
     flex: 1,

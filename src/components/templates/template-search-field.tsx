@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { radius, spacing } from '../../theme/metrics';
+import { MAX_FONT_SCALE, radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { typography } from '../../theme/typography';
 import { Icon } from '../icon';
@@ -25,6 +25,7 @@ export function TemplateSearchField({ query, onChange }: TemplateSearchFieldProp
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         selectionColor={colors.textSelection}

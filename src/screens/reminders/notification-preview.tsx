@@ -6,10 +6,10 @@ import { getReminder } from '../../db/reminders';
 import type { Store } from '../../db/store';
 import { getListTopic } from '../../db/topics';
 import { formatCount } from '../../domain/format';
-import { formatTime } from '../../domain/format-date';
+import { formatTimeOfDay } from '../../domain/format-date';
 import type { List } from '../../domain/list';
 import { formatReminderText } from '../../domain/reminder';
-import { getEarliestFiringTime, toEpochTime } from '../../domain/reminder-time';
+import { getEarliestFiringTime } from '../../domain/reminder-time';
 import { useQuery } from '../../providers/use-query';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -32,7 +32,7 @@ export function NotificationPreview({ list, time }: { list: List; time: string }
           <View style={styles.header}>
             <Text variant="detailStrong">Tickback</Text>
             <Text variant="secondary" color="onSurfaceVariant">
-              {formatTime(toEpochTime(time))}
+              {formatTimeOfDay(time)}
             </Text>
           </View>
           <Text variant="detail">{formatReminderText(list.name, itemCount)}</Text>

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { PressableCard } from '../../components/card';
 import { Text } from '../../components/text';
 import type { Store } from '../../db/store';
-import { formatDateTime, formatTime } from '../../domain/format-date';
+import { formatDay, formatTimeOfDay } from '../../domain/format-date';
 import type { ReminderSchedule } from '../../domain/reminder';
-import { getEarliestFiringTime, toEpochTime } from '../../domain/reminder-time';
+import { getEarliestFiringTime } from '../../domain/reminder-time';
 import { useRuntime } from '../../providers/runtime-context';
 import { useQuery } from '../../providers/use-query';
 import { useIsPermissionMissing, useReminderStatus } from '../../providers/use-reminders';
@@ -25,7 +25,7 @@ export function TimeCard({ schedule, onChange }: TimeCardProps) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const nextFiringLabel = useQuery('reminders', formatNextFiring, schedule);
   const problemLabel = useProblemLabel();
-  const timeLabel = formatTime(toEpochTime(schedule.time));
+  const timeLabel = formatTimeOfDay(schedule.time);
   const statusLabel = problemLabel ?? nextFiringLabel;
 
   return (
@@ -71,7 +71,8 @@ function useProblemLabel(): string | null {
 
 function formatNextFiring(store: Store, schedule: ReminderSchedule): string {
   const now = store.getTime();
-  return `Next: ${formatDateTime(getEarliestFiringTime(schedule, now), now)}`;
+  const day = formatDay(getEarliestFiringTime(schedule, now), now);
+  return `Next: ${day} at ${formatTimeOfDay(schedule.time)}`;
 }
 
 const styles = StyleSheet.create({

@@ -55,6 +55,8 @@ export const LineList = memo(function LineList({ items, draft, appendedId }: Lin
         renderItem={renderItem}
         initialNumToRender={12}
         keyboardShouldPersistTaps="handled"
+        // An iPhone has no key that hides the keyboard.
+        keyboardDismissMode="interactive"
         style={{ marginBottom: keyboardHeight }}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       />

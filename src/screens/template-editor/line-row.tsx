@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     minHeight: size.row - 2 * size.border,
     paddingVertical: 10,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink`, Yoga would give the title a basis of zero and never wrap the chip.
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

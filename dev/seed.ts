@@ -3,9 +3,8 @@ import { createList } from '../src/db/lists';
 import { setDisplayName } from '../src/db/profile';
 import type { Store } from '../src/db/store';
 import { createTemplate } from '../src/db/templates';
+import { HOUR_MS } from '../src/domain/time';
 import type { Seed, SeedItem, SeedList, SeedTemplate } from './seed-types';
-
-const HOUR_MS = 3_600_000;
 
 /** Writes `seed` through the app's own mutations, so that it syncs like a user's data. */
 export async function applySeed(store: Store, seed: Seed): Promise<void> {

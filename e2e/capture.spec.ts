@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { HOUR_MS } from '../src/domain/time';
 import {
   addItems,
   createList,
@@ -15,8 +16,6 @@ import {
   selectListMenuAction,
   test,
 } from './support';
-
-const HOUR_MS = 3_600_000;
 
 async function pasteText(page: Page, text: string) {
   await page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
@@ -134,7 +133,7 @@ test.describe('in a new list', () => {
     expect(await text.evaluate((node) => node.scrollHeight - node.clientHeight)).toBe(0);
   });
 
-  test('a tick survives a relaunch during its animation', async ({ device, page }) => {
+  test('a completion survives a relaunch during its animation', async ({ device, page }) => {
     await addItems(page, ['Milk', 'Eggs']);
 
     await getItem(page, 'Milk').click();

@@ -100,7 +100,7 @@ test.describe('in a short list', () => {
     await expectActiveTitles(member.page, ['Bread', 'Eggs', 'Tea']);
   });
 
-  test('a swipe offers Delete without ticking the item', async ({ page }) => {
+  test('a swipe offers Delete without completing the item', async ({ page }) => {
     await swipeLeft(getItem(page, 'Eggs'));
 
     await expect(getButton(page, 'Delete')).toBeVisible();
@@ -118,7 +118,7 @@ test.describe('in a short list', () => {
     await expectActiveTitles(page, ['Milk', 'Eggs', 'Bread', 'Tea']);
   });
 
-  test('swiping another row closes the first, which can be ticked again', async ({ page }) => {
+  test('swiping another row closes the first, which can be completed again', async ({ page }) => {
     await swipeLeft(getItem(page, 'Eggs'));
     await swipeLeft(getItem(page, 'Tea'));
     await expect(getButton(page, 'Delete')).toHaveCount(1);
@@ -128,7 +128,7 @@ test.describe('in a short list', () => {
     await expectActiveTitles(page, ['Milk', 'Bread', 'Tea']);
   });
 
-  test('a row can be ticked after a swipe to the right', async ({ page }) => {
+  test('a row can be completed after a swipe to the right', async ({ page }) => {
     await swipeLeft(getItem(page, 'Eggs'), -80);
     await expect(getItem(page, 'Eggs')).not.toBeChecked();
 

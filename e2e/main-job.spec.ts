@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../src/domain/time';
 import {
   addItems,
   createList,
@@ -11,8 +12,6 @@ import {
   shareList,
   test,
 } from './support';
-
-const HOUR_MS = 3_600_000;
 
 test('two phones share a list, and its recurring item comes back on both', async ({
   openDevice,

@@ -76,7 +76,7 @@ test('returning from the settings with permission schedules without another tap'
   await expect(getVisibleText(page, 'Notifications are off')).toBeHidden();
 });
 
-test('an offline tick updates the count', async ({ device, page }) => {
+test('an offline completion updates the count', async ({ device, page }) => {
   await device.goOffline();
   await enableReminder(page, 'Weekly shop');
   await selectWeekdays(page, ['Saturday']);

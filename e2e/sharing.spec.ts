@@ -13,10 +13,11 @@ import {
   openList,
   selectListMenuAction,
   shareList,
+  submitInviteCode,
   test,
   waitUntilSynced,
 } from './support';
-import { openSharedList, submitInviteCode, WEEKLY_SHOP_SEED } from './support/sharing-flows';
+import { openSharedList, WEEKLY_SHOP_SEED } from './support/sharing-flows';
 
 const REMOVAL_NOTICE = /You no longer have access to “Weekly shop”/;
 

@@ -1,6 +1,9 @@
+import { MINUTE_MS } from '../src/domain/time';
 import {
   addItems,
   createList,
+  deleteItem,
+  editItem,
   expect,
   expectActiveTitles,
   getButton,
@@ -13,7 +16,7 @@ import {
   test,
   waitUntilSynced,
 } from './support';
-import { deleteItem, editItem, openSharedList } from './support/shared-list';
+import { openSharedList } from './support/sharing-flows';
 
 async function addAndCompleteOffline(device) {
   await device.goOffline();
@@ -21,7 +24,7 @@ async function addAndCompleteOffline(device) {
   await getItem(device.page, 'Bread').click();
 }
 
-test('acceptance 2: an offline add and tick show at once, as offline and pending', async ({
+test('acceptance 2: an offline addition and completion show at once, as offline and pending', async ({
   device,
   page,
 }) => {
@@ -104,8 +107,8 @@ test('real-time updates resume after a server restart', async ({ openDevice, ser
   const { owner, member } = await openSharedList(openDevice, ['Bread']);
 
   await server.restart();
-  await owner.advanceClock(60_000);
-  await member.advanceClock(60_000);
+  await owner.advanceClock(MINUTE_MS);
+  await member.advanceClock(MINUTE_MS);
   await addItems(owner.page, ['Milk']);
 
   await expectActiveTitles(member.page, ['Bread', 'Milk']);

@@ -14,7 +14,7 @@ import {
   expectLineTitles,
   getSummaryButton,
   openTemplateEditor,
-} from './template-flows';
+} from './support/template-flows';
 
 const TRAVEL = { name: 'Travel', items: ['Passport', 'Chargers', 'Sunscreen'] };
 

@@ -17,7 +17,7 @@ import {
   test,
   waitUntilSynced,
 } from './support';
-import { buildTitles, getSummaryButton, openTemplateSheet } from './template-flows';
+import { buildTitles, getSummaryButton, openTemplateSheet } from './support/template-flows';
 
 const TRAVEL = { name: 'Travel', items: ['Passport', 'Chargers', 'Sunscreen'] };
 

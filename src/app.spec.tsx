@@ -4,8 +4,8 @@ import { Linking } from 'react-native';
 
 import { createSharedList } from '../test/create-shared-list';
 import { createTestDevice } from '../test/create-test-device';
-import { flushPromises, renderApp } from '../test/render-app';
-import { enterText, pressButton } from '../test/screen-actions';
+import { renderApp } from '../test/render-app';
+import { enterText, flushPromises, pressButton } from '../test/screen-actions';
 import { App } from './app';
 import { createList, deleteList } from './db/lists';
 

@@ -1,6 +1,6 @@
-import { addItems } from '../src/db/items';
-import { createList, getLists } from '../src/db/lists';
+import { getLists } from '../src/db/lists';
 import { createTestDevice, type TestDevice } from './create-test-device';
+import { seedList } from './list-factories';
 
 export const EMAIL = 'maya@example.com';
 
@@ -13,8 +13,7 @@ export function getListNames(device: TestDevice) {
 /** Returns a synced device with one list that holds "Milk". */
 export async function createDeviceWithList(name: string, server?) {
   const device = await createTestDevice({ server });
-  const listId = createList(device.store, { name, color: null });
-  addItems(device.store, listId, [{ title: 'Milk', recurrence: null }]);
+  const { listId } = seedList(device.store, { name, active: ['Milk'] });
   await device.sync();
   return { device, listId, server: device.server };
 }

@@ -1,7 +1,6 @@
-import { addItems } from '../src/db/items';
-import { createList } from '../src/db/lists';
 import { ApiUser } from './api-user';
 import { createTestDevice, type TestDevice } from './create-test-device';
+import { seedList } from './list-factories';
 
 /** Makes `member` a member of the owner's list, and syncs both devices. */
 export async function addListMember(owner: TestDevice, member: TestDevice, listId: string) {
@@ -17,9 +16,7 @@ export async function addListMember(owner: TestDevice, member: TestDevice, listI
 export async function createSharedList({ name = 'Weekly shop', itemTitles = [], server } = {}) {
   const owner = await createTestDevice({ server });
   const member = await createTestDevice({ server: owner.server });
-  const listId = createList(owner.store, { name, color: null });
-  const newItems = itemTitles.map((title) => ({ title, recurrence: null }));
-  const itemIds = addItems(owner.store, listId, newItems);
+  const { listId, activeIds: itemIds } = seedList(owner.store, { name, active: itemTitles });
   await addListMember(owner, member, listId);
   return { owner, member, listId, itemIds, server: owner.server };
 }

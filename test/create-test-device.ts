@@ -89,3 +89,11 @@ export async function createTestDevice({
   await device.relaunch();
   return device;
 }
+
+/** Returns another synced device on the account of `device`. */
+export async function createSecondDevice(device) {
+  const secondDevice = await createTestDevice({ server: device.server });
+  secondDevice.tokenStore.tokens = device.tokenStore.tokens;
+  await secondDevice.sync();
+  return secondDevice;
+}

@@ -1,7 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../src/app';
 import { createTestDevice, type TestDevice } from './create-test-device';
+import { flushPromises, openTab, pressButton } from './screen-actions';
 
 /** Renders the whole app on `device`, or on a fresh install, and waits for the Lists screen. */
 export async function renderApp(device?: TestDevice) {
@@ -13,7 +14,16 @@ export async function renderApp(device?: TestDevice) {
   return renderedDevice;
 }
 
-/** Lets pending promises, such as a sync cycle against the server fake, settle inside `act`. */
-export async function flushPromises() {
-  await act(async () => {});
+/** Renders the app, opens the list and selects an entry of its menu. */
+export async function openListScreen(device: TestDevice, menuEntry: string, name = 'Weekly shop') {
+  await renderApp(device);
+  await pressButton(new RegExp(name));
+  await pressButton('List menu');
+  await pressButton(menuEntry);
+}
+
+export async function openSettings(device?: TestDevice) {
+  const renderedDevice = await renderApp(device);
+  await openTab('Settings');
+  return renderedDevice;
 }

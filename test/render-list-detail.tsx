@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { durationMs } from '../src/theme/metrics';
 import { createTestDevice } from './create-test-device';
-import { seedList } from './item-factories';
-import { flushPromises, renderApp } from './render-app';
+import { seedList } from './list-factories';
+import { renderApp } from './render-app';
+import { flushPromises } from './screen-actions';
 
 /** Opens a list on `device`, from the Lists screen. */
 export async function openListDetail(device, name = 'Weekly shop') {
@@ -21,7 +22,7 @@ export async function renderListDetail(lines) {
   return { device, store: device.store, ...list };
 }
 
-/** Ticks or unticks an item, and waits until its row has moved. */
+/** Completes or reopens an item, and waits until its row has moved. */
 export async function toggleItem(title) {
   fireEvent.press(screen.getByRole('checkbox', { name: title }));
   await act(async () => jest.advanceTimersByTime(durationMs.long));

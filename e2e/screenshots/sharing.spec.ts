@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/domain/time';
 import { ApiUser, buildChange } from '../../test/api-user';
 import {
   expect,
@@ -8,17 +9,16 @@ import {
   openList,
   selectListMenuAction,
   shareList,
+  submitInviteCode,
   test,
 } from '../support';
 import {
   failRequests,
   openSharedList,
   stallRequests,
-  submitInviteCode,
   WEEKLY_SHOP_SEED,
 } from '../support/sharing-flows';
 
-const DAY_MS = 86_400_000;
 const MEMBER_NAMES = ['Tom', '', 'Alexandra Featherstonehaugh-Ng', '🌻 Gran', 'נועה', 'Tom', ''];
 
 async function waitForText(page, text) {

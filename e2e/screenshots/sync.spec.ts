@@ -1,5 +1,7 @@
 import {
   addItems,
+  deleteItem,
+  editItem,
   expect,
   getButton,
   getVisibleText,
@@ -10,7 +12,7 @@ import {
   test,
   waitUntilSynced,
 } from '../support';
-import { deleteItem, editItem, openSharedList } from '../support/shared-list';
+import { openSharedList } from '../support/sharing-flows';
 
 test('offline with pending changes', async ({ device, page, capture }) => {
   await device.seed(SAMPLE_SEED);

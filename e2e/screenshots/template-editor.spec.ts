@@ -1,5 +1,5 @@
 import { getButton, getTextbox, openTab, SAMPLE_SEED, test, waitUntilSynced } from '../support';
-import { buildTitles, getSummaryButton, openTemplateEditor } from '../template-flows';
+import { buildTitles, getSummaryButton, openTemplateEditor } from '../support/template-flows';
 
 test('filled, with the line sheet and the discard dialog', async ({ device, page, capture }) => {
   await device.seed(SAMPLE_SEED);

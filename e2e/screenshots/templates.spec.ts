@@ -7,7 +7,7 @@ import {
   selectListMenuAction,
   test,
 } from '../support';
-import { buildTitles, getSummaryButton, openTemplateSheet } from '../template-flows';
+import { buildTitles, getSummaryButton, openTemplateSheet } from '../support/template-flows';
 
 const MORE_TEMPLATES = [
   { name: 'Camping', items: ['Tent', 'Sleeping bags', 'Stove', 'Head torch', 'Matches'] },

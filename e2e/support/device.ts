@@ -2,13 +2,14 @@ import type { Page } from '@playwright/test';
 
 import type { Seed } from '../../dev/seed-types';
 import { STORAGE_KEYS } from '../../dev/storage-keys';
+import { DAY_MS } from '../../src/domain/time';
 import type { Tokens } from '../../src/platform/services';
 import type { NetworkLink } from './network-link';
 
 export const OFFLINE_STORAGE_KEY = 'test.isOffline';
 
 // Playwright's timers stop after a reload once they have been advanced by 2^31 ms (25 days).
-const MAX_TIMER_ADVANCE_MS = 86_400_000;
+const MAX_TIMER_ADVANCE_MS = DAY_MS;
 
 /** One installation of the preview, with its own storage, clock and network link. */
 export class Device {

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { swipeLeft } from './gestures';
+
 const INVITE_CODE_PATTERN = /\b[A-HJ-NP-Z2-9]{6}\b/;
 
 export function getButton(page: Page, name: string): Locator {
@@ -50,6 +52,17 @@ export async function addItems(page: Page, titles: string[]): Promise<void> {
   }
 }
 
+export async function editItem(page: Page, title: string, fieldName: string, text: string) {
+  await getButton(page, `Edit ${title}`).click();
+  await getTextbox(page, fieldName).fill(text);
+  await getButton(page, 'Save').click();
+}
+
+export async function deleteItem(page: Page, title: string) {
+  await swipeLeft(getItem(page, title));
+  await getVisibleText(page, 'Delete').first().click();
+}
+
 /** Expects exactly these active items in the open list, in this order. */
 export async function expectActiveTitles(page: Page, expectedTitles: string[]): Promise<void> {
   const activeItems = page.getByRole('checkbox', { checked: false });
@@ -74,11 +87,16 @@ export async function shareList(page: Page): Promise<string> {
   return code;
 }
 
-/** Goes from Lists to the joined list. */
-export async function joinList(page: Page, code: string): Promise<void> {
+/** Goes from Lists to Join with code, and submits `code`. */
+export async function submitInviteCode(page: Page, code: string): Promise<void> {
   await getButton(page, 'Join with code').first().click();
   await getTextbox(page, 'Invite code').fill(code);
   await getButton(page, 'Join').click();
+}
+
+/** Goes from Lists to the joined list. */
+export async function joinList(page: Page, code: string): Promise<void> {
+  await submitInviteCode(page, code);
   await expect(getTextbox(page, 'Add an item')).toBeVisible();
 }
 

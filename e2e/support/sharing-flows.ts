@@ -4,28 +4,32 @@ import type { Sql } from 'postgres';
 import type { CaughtMail } from '../../dev/mail-catcher';
 import { STORAGE_KEYS } from '../../dev/storage-keys';
 import type { Device } from './device';
-import { getButton, getTextbox, joinList, openList, openTab, shareList } from './flows';
+import {
+  expectActiveTitles,
+  getButton,
+  getTextbox,
+  joinList,
+  openList,
+  openTab,
+  shareList,
+  waitUntilSynced,
+} from './flows';
 
-export const WEEKLY_SHOP_SEED = {
-  displayName: 'Maya',
-  lists: [{ name: 'Weekly shop', color: 'green', items: ['Milk', 'Bread'] }],
-};
+const WEEKLY_SHOP = { name: 'Weekly shop', color: 'green', items: ['Milk', 'Bread'] };
 
-/** Returns the devices of Maya, the owner, and Tom, both showing "Weekly shop". */
-export async function openSharedList(openDevice) {
-  const owner: Device = await openDevice({ seed: WEEKLY_SHOP_SEED });
+export const WEEKLY_SHOP_SEED = { displayName: 'Maya', lists: [WEEKLY_SHOP] };
+
+/** Returns the synced devices of Maya, the owner, and Tom, both showing "Weekly shop". */
+export async function openSharedList(openDevice, titles = WEEKLY_SHOP.items) {
+  const seed = { ...WEEKLY_SHOP_SEED, lists: [{ ...WEEKLY_SHOP, items: titles }] };
+  const owner: Device = await openDevice({ seed });
   const member: Device = await openDevice({ seed: { displayName: 'Tom' } });
   await openList(owner.page, 'Weekly shop');
   const code = await shareList(owner.page);
   await joinList(member.page, code);
+  await expectActiveTitles(member.page, titles);
+  await waitUntilSynced(owner.page);
   return { owner, member, code };
-}
-
-/** Goes from Lists to Join with code, and submits `code`. */
-export async function submitInviteCode(page: Page, code: string): Promise<void> {
-  await getButton(page, 'Join with code').first().click();
-  await getTextbox(page, 'Invite code').fill(code);
-  await getButton(page, 'Join').click();
 }
 
 export async function openLinkEmail(page: Page): Promise<void> {

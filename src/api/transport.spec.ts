@@ -1,3 +1,4 @@
+import { waitForever } from '../../test/network-helpers';
 import { createAnonymousAccount } from './auth-api';
 import { REQUEST_TIMEOUT_MS, Transport } from './transport';
 
@@ -7,8 +8,6 @@ function createTransport(respond) {
   const fetch = jest.fn(respond);
   return { transport: new Transport({ apiUrl: 'http://api.test', fetch }), fetch };
 }
-
-const waitForever = () => new Promise(() => {});
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,4 +1,4 @@
-import { createStoreWithList, getActiveTitles } from '../../test/item-factories';
+import { createStoreWithList, getActiveTitles } from '../../test/list-factories';
 import { moveItem, moveItemBelow } from './item-order';
 import { deleteItem, updateItem } from './items';
 

@@ -1,11 +1,11 @@
 import { createSharedList } from '../../test/create-shared-list';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../test/fakes/fake-clock';
-import { createStoreWithList, getActiveTitles } from '../../test/item-factories';
+import { createStoreWithList, getActiveTitles } from '../../test/list-factories';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
 import { getItem, getItemCount } from './item-queries';
 import { completeItem, reopenItem, updateItem } from './items';
 
 describe('a recurring item', () => {
-  it('is active at 02:00 when it recurs every 3 hours and was ticked at 23:00', async () => {
+  it('is active at 02:00 when it recurs every 3 hours and was completed at 23:00', async () => {
     const { store, clock, listId, activeIds } = await createStoreWithList({
       active: ['Feed every 3 hours'],
     });
@@ -18,7 +18,7 @@ describe('a recurring item', () => {
     expect(getActiveTitles(store, listId)).toEqual(['Feed']);
   });
 
-  it('is one item, back in a week, when it is ticked after three weeks', async () => {
+  it('is one item, back in a week, when it is completed after three weeks', async () => {
     const { store, clock, listId, doneIds } = await createStoreWithList({
       done: ['Bins every week'],
     });
@@ -30,7 +30,7 @@ describe('a recurring item', () => {
     expect(getItem(store, doneIds[0]).reactivateAt).toBe(clock.getTime() + 7 * DAY_MS);
   });
 
-  it('returns once, after 30 days, when two members tick it', async () => {
+  it('returns once, after 30 days, when two members complete it', async () => {
     const { owner, member, listId, itemIds } = await createSharedList({ itemTitles: ['Filter'] });
     const syncBoth = async () => {
       for (const device of [owner, member, owner]) {
@@ -54,7 +54,7 @@ describe('a recurring item', () => {
     expect(getTitlesOfBoth()).toEqual([['Filter'], ['Filter']]);
   });
 
-  it('has no reactivation time after it is unticked', async () => {
+  it('has no reactivation time after it is reopened', async () => {
     const { store, doneIds } = await createStoreWithList({ done: ['Bins every week'] });
 
     reopenItem(store, doneIds[0]);

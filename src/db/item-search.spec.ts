@@ -1,5 +1,5 @@
-import { HOUR_MS } from '../../test/fakes/fake-clock';
-import { createStoreWithList, createTitles, seedList } from '../../test/item-factories';
+import { createStoreWithList, createTitles, seedList } from '../../test/list-factories';
+import { HOUR_MS } from '../domain/time';
 import { findTitleMatches } from './item-search';
 import { updateItem } from './items';
 

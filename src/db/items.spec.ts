@@ -3,8 +3,9 @@ import {
   createTitles,
   getActiveTitles,
   seedList,
-} from '../../test/item-factories';
-import { HOUR_MS } from '../../test/fakes/fake-clock';
+  toNewItems,
+} from '../../test/list-factories';
+import { HOUR_MS } from '../domain/time';
 import { getDoneItemIds, getDoneItems, getItem, getItemCount } from './item-queries';
 import {
   addItems,
@@ -20,8 +21,6 @@ import {
   updateItem,
 } from './items';
 import { deleteList } from './lists';
-
-const toNewItems = (titles) => titles.map((title) => ({ title, recurrence: null }));
 
 describe('addItems', () => {
   it('appends in entry order', async () => {

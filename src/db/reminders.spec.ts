@@ -1,5 +1,5 @@
 import { createTestStore } from '../../test/create-test-store';
-import { createListWithReminder } from '../../test/reminder-factories';
+import { createListWithReminder } from '../../test/list-factories';
 import { LimitError } from '../domain/limits';
 import { createList } from './lists';
 import { enableReminder, getEnabledReminders, getReminder, updateReminder } from './reminders';

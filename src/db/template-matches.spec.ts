@@ -1,4 +1,4 @@
-import { createStoreWithList, seedList } from '../../test/item-factories';
+import { createStoreWithList, seedList } from '../../test/list-factories';
 import { getMatchStatuses } from './template-matches';
 
 const templateItems = [{ id: 'milk', title: 'Milk', recurrence: null }];

@@ -1,12 +1,7 @@
 import { createSharedList } from '../../test/create-shared-list';
-import { createTestDevice } from '../../test/create-test-device';
-import {
-  buildTitles,
-  getListTitles,
-  getTemplateTitles,
-  insertList,
-  insertTemplate,
-} from '../../test/template-factories';
+import { createSecondDevice, createTestDevice } from '../../test/create-test-device';
+import { createTitles, getTitles, seedList } from '../../test/list-factories';
+import { getTemplateTitles, seedTemplate } from '../../test/template-factories';
 import { deleteItems } from './items';
 import {
   createTemplateItems,
@@ -22,12 +17,9 @@ import {
 /** Returns two synced devices of one user, who has the template "Travel". */
 async function createDevicePair() {
   const phone = await createTestDevice();
-  const template = insertTemplate(phone.store, 'Travel', ['Passport', 'Chargers']);
+  const template = seedTemplate(phone.store, 'Travel', ['Passport', 'Chargers']);
   await phone.sync();
-  const tablet = await createTestDevice({ server: phone.server });
-  await tablet.tokenStore.write(phone.tokenStore.tokens);
-  await tablet.relaunch();
-  await tablet.sync();
+  const tablet = await createSecondDevice(phone);
   return { phone, tablet, template };
 }
 
@@ -46,24 +38,24 @@ describe('an import into a shared list', () => {
   it('reaches another member in order after 300 lines were imported offline', async () => {
     const { owner, member, listId } = await createSharedList({ itemTitles: ['Milk'] });
     member.isConnected.set(false);
-    importTemplate(member.store, listId, insertTemplate(member.store, 'Long', buildTitles(300)));
+    importTemplate(member.store, listId, seedTemplate(member.store, 'Long', createTitles(300)));
     await member.sync();
     member.isConnected.set(true);
 
     await syncInOrder(member, owner);
 
-    expect(getListTitles(owner.store, listId)).toEqual(['Milk', ...buildTitles(300)]);
+    expect(getTitles(owner.store, listId)).toEqual(['Milk', ...createTitles(300)]);
   });
 
   it('is undone for the other member too', async () => {
     const { owner, member, listId } = await createSharedList({ itemTitles: ['Milk'] });
-    const itemIds = importTemplate(owner.store, listId, insertTemplate(owner.store, 'Travel'));
+    const itemIds = importTemplate(owner.store, listId, seedTemplate(owner.store, 'Travel'));
     await syncInOrder(owner, member);
 
     deleteItems(owner.store, itemIds);
     await syncInOrder(owner, member);
 
-    expect(getListTitles(member.store, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 });
 
@@ -80,7 +72,7 @@ describe("a template's privacy", () => {
 
   it("ignores another user's edit of it", async () => {
     const { owner, member } = await createSharedList();
-    const template = insertTemplate(owner.store, 'Travel');
+    const template = seedTemplate(owner.store, 'Travel');
     await owner.sync();
 
     updateTemplate(member.store, template.id, { name: 'Renamed' });
@@ -144,7 +136,7 @@ describe('one template on two devices', () => {
 
   it("keeps this device's last use when the other device edits it", async () => {
     const { phone, tablet, template } = await createDevicePair();
-    importTemplate(phone.store, insertList(phone.store, 'Lisbon'), template);
+    importTemplate(phone.store, seedList(phone.store, { name: 'Lisbon' }).listId, template);
     const { lastUsedAt } = getTemplate(phone.store, template.id);
     updateTemplate(tablet.store, template.id, { name: 'Holiday' });
 

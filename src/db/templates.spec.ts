@@ -1,13 +1,8 @@
 import { createTestStore } from '../../test/create-test-store';
-import {
-  buildTitles,
-  getListTitles,
-  getTemplateTitles,
-  insertList,
-  insertTemplate,
-} from '../../test/template-factories';
+import { createTitles, getTitles, seedList } from '../../test/list-factories';
+import { getTemplateTitles, seedTemplate } from '../../test/template-factories';
 import { getItems } from './item-queries';
-import { completeItem, deleteItem, updateItem } from './items';
+import { addItems, completeItem, deleteItem, updateItem } from './items';
 import { outbox } from './schema';
 import {
   createListFromTemplate,
@@ -32,7 +27,8 @@ beforeEach(async () => {
 describe('saving a list as a template', () => {
   it('copies the title and recurrence, and nothing else', () => {
     const recurrence = { value: 2, unit: 'weeks' };
-    const listId = insertList(store, 'House', [{ title: 'Sheets', recurrence }]);
+    const { listId } = seedList(store, { name: 'House' });
+    addItems(store, listId, [{ title: 'Sheets', recurrence }]);
     updateItem(store, getItems(store, listId)[0].id, { note: 'The blue ones' });
 
     const templateId = saveListAsTemplate(store, listId, 'Chores');
@@ -43,7 +39,10 @@ describe('saving a list as a template', () => {
   });
 
   it('keeps active and done items in position order, and leaves out deleted ones', () => {
-    const listId = insertList(store, 'Trip', ['Passport', 'Hat', 'Chargers', 'Tickets']);
+    const { listId } = seedList(store, {
+      name: 'Trip',
+      active: ['Passport', 'Hat', 'Chargers', 'Tickets'],
+    });
     const [passport, hat, , tickets] = getItems(store, listId);
     completeItem(store, passport.id);
     deleteItem(store, hat.id);
@@ -55,23 +54,23 @@ describe('saving a list as a template', () => {
   });
 
   it('accepts 300 items', () => {
-    const listId = insertList(store, 'Long', buildTitles(300));
+    const { listId } = seedList(store, { name: 'Long', active: createTitles(300) });
 
     const templateId = saveListAsTemplate(store, listId, 'Long');
 
-    expect(getTemplateTitles(store, templateId)).toEqual(buildTitles(300));
+    expect(getTemplateTitles(store, templateId)).toEqual(createTitles(300));
   });
 
   it('refuses 301 items and states the count', () => {
-    const listId = insertList(store, 'Long', buildTitles(301));
+    const { listId } = seedList(store, { name: 'Long', active: createTitles(301) });
 
     expect(() => saveListAsTemplate(store, listId, 'Long')).toThrow('would have 301');
     expect(getTemplates(store)).toEqual([]);
   });
 
   it('refuses the 201st template', () => {
-    buildTitles(200).forEach((name) => insertTemplate(store, name));
-    const listId = insertList(store, 'Trip', ['Passport']);
+    createTitles(200).forEach((name) => seedTemplate(store, name));
+    const { listId } = seedList(store, { name: 'Trip', active: ['Passport'] });
 
     expect(() => saveListAsTemplate(store, listId, 'Travel')).toThrow('200 templates');
   });
@@ -79,14 +78,14 @@ describe('saving a list as a template', () => {
 
 describe('replacing a template', () => {
   it('finds the existing name in any case', () => {
-    const template = insertTemplate(store, 'Travel');
+    const template = seedTemplate(store, 'Travel');
 
     expect(findTemplateByName(store, 'travel')).toEqual(template);
   });
 
   it('replaces the items of the same template', () => {
-    const template = insertTemplate(store, 'Travel', ['Passport']);
-    const listId = insertList(store, 'Trip', ['Tent', 'Stove']);
+    const template = seedTemplate(store, 'Travel', ['Passport']);
+    const { listId } = seedList(store, { name: 'Trip', active: ['Tent', 'Stove'] });
 
     replaceTemplateFromList(store, template.id, listId);
 
@@ -94,8 +93,8 @@ describe('replacing a template', () => {
   });
 
   it('keeps the old items when the list is over the limit', () => {
-    const template = insertTemplate(store, 'Travel', ['Passport']);
-    const listId = insertList(store, 'Long', buildTitles(301));
+    const template = seedTemplate(store, 'Travel', ['Passport']);
+    const { listId } = seedList(store, { name: 'Long', active: createTitles(301) });
 
     expect(() => replaceTemplateFromList(store, template.id, listId)).toThrow('would have 301');
     expect(getTemplateTitles(store, template.id)).toEqual(['Passport']);
@@ -104,7 +103,7 @@ describe('replacing a template', () => {
 
 describe('editing a template', () => {
   it('queues the name and the items as separate changes', () => {
-    const { id } = insertTemplate(store, 'Travel');
+    const { id } = seedTemplate(store, 'Travel');
     const items = [{ id: store.createId(), title: 'Tent', recurrence: null }];
 
     updateTemplate(store, id, { name: 'Camping', items });
@@ -114,18 +113,18 @@ describe('editing a template', () => {
   });
 
   it('leaves a list made from it unchanged', () => {
-    const { id } = insertTemplate(store, 'Travel', ['Passport']);
+    const { id } = seedTemplate(store, 'Travel', ['Passport']);
     const listId = createListFromTemplate(store, { name: 'Lisbon', color: null }, id);
 
     updateTemplate(store, id, { items: [] });
 
-    expect(getListTitles(store, listId)).toEqual(['Passport']);
+    expect(getTitles(store, listId)).toEqual(['Passport']);
   });
 });
 
 describe('duplicating a template', () => {
   it('copies the items under a numbered name', () => {
-    const template = insertTemplate(store, 'Travel', ['Passport', 'Hat']);
+    const template = seedTemplate(store, 'Travel', ['Passport', 'Hat']);
 
     duplicateTemplate(store, template);
 
@@ -134,7 +133,7 @@ describe('duplicating a template', () => {
   });
 
   it('gives the copied items new ids', () => {
-    const template = insertTemplate(store, 'Travel', ['Passport']);
+    const template = seedTemplate(store, 'Travel', ['Passport']);
 
     duplicateTemplate(store, template);
 
@@ -144,17 +143,17 @@ describe('duplicating a template', () => {
 
 describe('deleting a template', () => {
   it('leaves a list made from it unchanged', () => {
-    const { id } = insertTemplate(store, 'Travel', ['Passport']);
+    const { id } = seedTemplate(store, 'Travel', ['Passport']);
     const listId = createListFromTemplate(store, { name: 'Lisbon', color: null }, id);
 
     deleteTemplate(store, id);
 
-    expect(getListTitles(store, listId)).toEqual(['Passport']);
+    expect(getTitles(store, listId)).toEqual(['Passport']);
   });
 
   it('is undone by a copy under a new id that keeps the last use', () => {
-    const { id, items } = insertTemplate(store, 'Travel', ['Passport']);
-    importTemplate(store, insertList(store, 'Lisbon'), { id, items });
+    const { id, items } = seedTemplate(store, 'Travel', ['Passport']);
+    importTemplate(store, seedList(store, { name: 'Lisbon' }).listId, { id, items });
     const deleted = getTemplate(store, id);
     deleteTemplate(store, id);
 

@@ -1,7 +1,5 @@
 import { formatCount, formatDuration, formatTimeAgo, getInitial, quoteText } from './format';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+import { HOUR_MS, MINUTE_MS } from './time';
 
 describe('formatCount', () => {
   it.each([

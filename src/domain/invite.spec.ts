@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS } from '../../test/fakes/fake-clock';
 import { buildInviteMessage, formatRemainingDays } from './invite';
+import { DAY_MS, HOUR_MS } from './time';
 
 describe('buildInviteMessage', () => {
   it('contains the list name, the code and the link', () => {

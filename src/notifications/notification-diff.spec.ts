@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../test/fakes/fake-clock';
+import { HOUR_MS } from '../domain/time';
 import { diffNotifications } from './notification-diff';
 
 const EXPECTED = { listId: 'shop', weekday: 1, time: '08:00', text: 'Shop: 2 open items' };

@@ -1,10 +1,10 @@
 import { createTestDevice } from '../../test/create-test-device';
-import { DAY_MS } from '../../test/fakes/fake-clock';
-import { createListWithReminder } from '../../test/reminder-factories';
+import { createListWithReminder } from '../../test/list-factories';
 import { addItems, completeItem } from '../db/items';
 import { updateList } from '../db/lists';
 import { updateReminder } from '../db/reminders';
 import { ALL_WEEKDAYS } from '../domain/reminder';
+import { DAY_MS } from '../domain/time';
 
 let device;
 let notifier;
@@ -30,7 +30,7 @@ describe('scheduling', () => {
     ]);
   });
 
-  it('counts a ticked recurring item on the weekdays by which it is back', async () => {
+  it('counts a completed recurring item on the weekdays by which it is back', async () => {
     const { listId } = createListWithReminder(device.store);
     const recurrence = { value: 3, unit: 'days' };
     const [itemId] = addItems(device.store, listId, [{ title: 'Water plants', recurrence }]);

@@ -23,7 +23,7 @@ async function getScheduledAfterRun(device) {
 }
 
 describe('a background sync', () => {
-  it('updates the text after another member’s tick and rename', async () => {
+  it('updates the text after another member’s completion and rename', async () => {
     completeItem(owner.store, itemIds[0]);
     updateList(owner.store, listId, { name: 'Market' });
     await owner.sync();

@@ -1,5 +1,5 @@
 import { createTestDevice } from '../../test/create-test-device';
-import { createListWithReminder } from '../../test/reminder-factories';
+import { createListWithReminder } from '../../test/list-factories';
 import { addItems, completeItem } from '../db/items';
 import { DEBOUNCE_DELAY_MS, RETRY_DELAY_MS } from './reminder-reconciler';
 
@@ -48,7 +48,7 @@ it('reschedules once for a burst of 300 edits', async () => {
   ]);
 });
 
-it('starts no run in the frame of a tick', async () => {
+it('starts no run in the frame of a completion', async () => {
   const getPermission = jest.spyOn(notifier, 'getPermission');
 
   completeItem(device.store, itemIds[0]);

@@ -10,18 +10,22 @@ import {
 } from '../../test/account-helpers';
 import { createSharedList } from '../../test/create-shared-list';
 import { createTestDevice } from '../../test/create-test-device';
-import { MINUTE_MS } from '../../test/fakes/fake-clock';
 import { createErrorResponse } from '../../test/fakes/fake-server';
-import { interceptOnce, loseResponse, PULL } from '../../test/sync-helpers';
+import {
+  CONFIRM_LINK,
+  DELETE_ACCOUNT,
+  interceptOnce,
+  loseResponse,
+  PULL,
+  START_LINK,
+} from '../../test/network-helpers';
 import { createList, getLists } from '../db/lists';
 import { getProfile } from '../db/profile';
 import { reminders } from '../db/schema';
 import { getListRemovals } from '../db/sync/notices';
 import { getSyncState } from '../db/sync/sync-state';
 import { createTemplate } from '../db/templates';
-
-const CONFIRM = 'POST /auth/link/confirm';
-const DELETE_ACCOUNT = 'DELETE /account';
+import { MINUTE_MS } from '../domain/time';
 
 describe('linking', () => {
   it('links the address', async () => {
@@ -37,9 +41,7 @@ describe('linking', () => {
     ['mailUnavailable', 503, 'mail_unavailable'],
   ])('resolves the start to %s', async (status, statusCode, errorCode) => {
     const { device } = await createDeviceWithList('Weekly shop');
-    interceptOnce(device, 'POST /auth/link/start', () =>
-      createErrorResponse(statusCode, errorCode),
-    );
+    interceptOnce(device, START_LINK, () => createErrorResponse(statusCode, errorCode));
 
     expect(await device.runtime.account.startLink(EMAIL)).toEqual({ status });
   });
@@ -62,7 +64,7 @@ describe('linking', () => {
   it('succeeds on a retry with a code that a lost response used up', async () => {
     const { device } = await createDeviceWithList('Weekly shop');
     const code = await requestCode(device);
-    loseResponse(device, CONFIRM);
+    loseResponse(device, CONFIRM_LINK);
     await device.runtime.account.confirmLink(code);
 
     expect(await device.runtime.account.confirmLink(code)).toMatchObject({ outcome: 'linked' });
@@ -92,7 +94,7 @@ describe('signing in on a new phone', () => {
   it('takes a snapshot and uploads no copies when the response is lost', async () => {
     const { oldPhone, newPhone, server } = await createPhones();
     const code = await requestCode(newPhone);
-    loseResponse(newPhone, CONFIRM);
+    loseResponse(newPhone, CONFIRM_LINK);
     await newPhone.runtime.account.confirmLink(code);
 
     await newPhone.relaunch();
@@ -118,7 +120,7 @@ describe('signing in on a new phone', () => {
   it('succeeds although the following pull fails, and takes the snapshot later', async () => {
     const { newPhone } = await createPhones();
     const code = await requestCode(newPhone);
-    interceptOnce(newPhone, CONFIRM, (send) => {
+    interceptOnce(newPhone, CONFIRM_LINK, (send) => {
       loseResponse(newPhone, PULL);
       return send();
     });

@@ -5,7 +5,12 @@ import { getProfile, setDisplayName, type Profile } from '../db/profile';
 import { bindToAccount, copyDataToAccount } from '../db/sync/account-data';
 import { updateSyncState } from '../db/sync/sync-state';
 import { ensureAccount, isDeletionConfirmed, wipeDevice } from './account-binding';
-import type { AccountResult, ConfirmLinkResult, StartLinkResult } from './action-results';
+import type {
+  AccountResult,
+  Confirmation,
+  ConfirmLinkResult,
+  StartLinkResult,
+} from './action-results';
 import { runAction, type ActionDependencies } from './run-action';
 import type { Synchronize } from './sync-engine';
 
@@ -19,8 +24,6 @@ const CONFIRM_ERROR_RESULTS = {
   confirmation_code_expired: { status: 'expiredCode' },
   email_in_use: { status: 'emailInUse' },
 } as const;
-
-type Confirmation = Extract<ConfirmLinkResult, { status: 'ok' }>;
 
 /** Each action has updated the local rows when it resolves, and none rejects. */
 export class AccountActions {

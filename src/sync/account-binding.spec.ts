@@ -7,7 +7,8 @@ import {
 } from '../../test/account-helpers';
 import { createSharedList } from '../../test/create-shared-list';
 import { createTestDevice } from '../../test/create-test-device';
-import { getTitles, loseResponse, PUSH } from '../../test/sync-helpers';
+import { getTitles } from '../../test/list-factories';
+import { CONFIRM_LINK, loseResponse, PUSH } from '../../test/network-helpers';
 import { getItems } from '../db/item-queries';
 import { addItems, completeItem, updateItem } from '../db/items';
 import { createList, getLists } from '../db/lists';
@@ -108,7 +109,7 @@ describe('refused refresh', () => {
     await pauseSync(device);
 
     expect(needsReconnect(device)).toBe(true);
-    expect(getTitles(device, listId)).toEqual(['Milk', 'Eggs']);
+    expect(getTitles(device.store, listId)).toEqual(['Milk', 'Eggs']);
     expect(getPendingCount(device.store)).toBe(1);
   });
 
@@ -147,7 +148,7 @@ describe('reconnecting by e-mail', () => {
     await owner.sync();
 
     expect(needsReconnect(member)).toBe(false);
-    expect(getTitles(owner, listId)).toEqual(['Milk', 'Eggs']);
+    expect(getTitles(owner.store, listId)).toEqual(['Milk', 'Eggs']);
   });
 
   it('pushes nothing to the temporary account', async () => {
@@ -164,7 +165,7 @@ describe('reconnecting by e-mail', () => {
   it('resumes after a lost response', async () => {
     const { member } = await createPausedMember();
     const code = await requestCode(member);
-    loseResponse(member, 'POST /auth/link/confirm');
+    loseResponse(member, CONFIRM_LINK);
     await member.runtime.account.confirmLink(code);
 
     expect(await member.runtime.account.confirmLink(code)).toMatchObject({ outcome: 'signedIn' });
@@ -205,7 +206,7 @@ describe('continuing on a new account', () => {
       { title: 'Milk', note: 'Two pints', recurrence, doneAt: member.clock.getTime() },
       { title: 'Eggs', doneAt: null },
     ]);
-    expect(getTitles(owner, listId)).toEqual(['Milk']);
+    expect(getTitles(owner.store, listId)).toEqual(['Milk']);
   });
 
   it('uploads the templates and the display name', async () => {

@@ -31,8 +31,10 @@ export type StartLinkResult =
  */
 export type LinkOutcome = 'linked' | 'signedIn' | 'copied';
 
+export type Confirmation = { status: 'ok'; email: string; outcome: LinkOutcome };
+
 export type ConfirmLinkResult =
-  | { status: 'ok'; email: string; outcome: LinkOutcome }
+  | Confirmation
   | { status: 'wrongCode' }
   | { status: 'expiredCode' }
   /** The address belongs to another account, and this account has an address of its own. */

@@ -1,16 +1,10 @@
 import { createSharedList } from '../../test/create-shared-list';
+import { advanceTime, installFakeTimeouts } from '../../test/fake-timers';
 import { FakeSocket } from '../../test/fakes/fake-socket';
-import {
-  advanceTime,
-  getTitles,
-  loseResponse,
-  PULL,
-  installFakeTimeouts,
-} from '../../test/sync-helpers';
+import { getTitles, MILK } from '../../test/list-factories';
+import { loseResponse, PULL } from '../../test/network-helpers';
 import { addItems } from '../db/items';
 import { RealtimeSocket } from './realtime-socket';
-
-const MILK = { title: 'Milk', recurrence: null };
 
 installFakeTimeouts();
 
@@ -77,7 +71,7 @@ describe('in the runtime', () => {
 
     await addMilkAsOwner();
 
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 
   it('closes the socket in the background', async () => {
@@ -92,13 +86,13 @@ describe('in the runtime', () => {
     const { member, listId, addMilkAsOwner } = await createListeningMember();
     member.sockets.at(-1).emitMessage = () => {};
     await addMilkAsOwner();
-    expect(getTitles(member, listId)).toEqual([]);
+    expect(getTitles(member.store, listId)).toEqual([]);
 
     member.isForeground.set(false);
     member.isForeground.set(true);
     await advanceTime(0);
 
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 
   it('replaces the socket after an outage that may have killed it', async () => {
@@ -109,7 +103,7 @@ describe('in the runtime', () => {
 
     await addMilkAsOwner();
 
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 
   it('reconnects with a new access token when the old one expires', async () => {
@@ -120,7 +114,7 @@ describe('in the runtime', () => {
 
     await addMilkAsOwner();
 
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
     expect(getOpenSockets(member)).toHaveLength(1);
   });
 

@@ -1,21 +1,13 @@
 import { createSharedList } from '../../test/create-shared-list';
 import { createTestDevice } from '../../test/create-test-device';
 import { createErrorResponse } from '../../test/fakes/fake-server';
-import {
-  getTitles,
-  holdResponse,
-  interceptOnce,
-  loseResponse,
-  PULL,
-} from '../../test/sync-helpers';
+import { getTitles, MILK } from '../../test/list-factories';
+import { holdResponse, interceptOnce, JOIN, loseResponse, PULL } from '../../test/network-helpers';
 import { addItems } from '../db/items';
 import { createList, getLists, getMemberCount } from '../db/lists';
 import { getProfile } from '../db/profile';
 import { inviteCodes } from '../db/schema';
 import { getListRemovals } from '../db/sync/notices';
-
-const JOIN = 'POST /join';
-const MILK = { title: 'Milk', recurrence: null };
 
 const getCodes = (device) =>
   device.store.database.select({ code: inviteCodes.code }).from(inviteCodes).all();
@@ -75,7 +67,7 @@ describe('joinList', () => {
     const { guest, listId, code } = await createInvitation();
 
     expect(await guest.runtime.sharing.joinList(code)).toEqual({ status: 'ok', listId });
-    expect(getTitles(guest, listId)).toEqual(['Milk']);
+    expect(getTitles(guest.store, listId)).toEqual(['Milk']);
   });
 
   it('reports a second join', async () => {
@@ -137,7 +129,7 @@ describe('joinList', () => {
     await member.runtime.sharing.joinList(code);
 
     expect(getLists(member.store)).toHaveLength(1);
-    expect(getTitles(member, listId)).toEqual([]);
+    expect(getTitles(member.store, listId)).toEqual([]);
   });
 });
 
@@ -151,7 +143,7 @@ describe('leaveList', () => {
 
     expect(getLists(member.store)).toEqual([]);
     expect(getListRemovals(member.store)).toEqual([]);
-    expect(getTitles(owner, listId)).toEqual(['Milk']);
+    expect(getTitles(owner.store, listId)).toEqual(['Milk']);
   });
 
   it('gives no notice when the response is lost', async () => {

@@ -1,14 +1,13 @@
 import { createSharedList } from '../../test/create-shared-list';
 import { createTestDevice } from '../../test/create-test-device';
-import { getTitles, holdResponse, loseResponse, PULL, PUSH } from '../../test/sync-helpers';
+import { getTitles, toNewItems } from '../../test/list-factories';
+import { holdResponse, loseResponse, PULL, PUSH } from '../../test/network-helpers';
 import { getItem } from '../db/item-queries';
 import { addItems, completeItem, deleteItem, updateItem } from '../db/items';
 import { createList, deleteList, getLists, updateList } from '../db/lists';
 import { getProfile, setDisplayName } from '../db/profile';
 import { getPendingCount } from '../db/sync/outbox-queries';
 import { createTemplate } from '../db/templates';
-
-const createNewItems = (...titles) => titles.map((title) => ({ title, recurrence: null }));
 
 function recordPushSizes(device) {
   const changeCounts = [];
@@ -39,14 +38,14 @@ describe('push', () => {
   it('sends the outbox in order, in batches of 100', async () => {
     const { owner, member, listId } = await createSharedList();
     const titles = Array.from({ length: 250 }, (_, index) => `Item ${index}`);
-    addItems(owner.store, listId, createNewItems(...titles));
+    addItems(owner.store, listId, toNewItems(titles));
     const changeCounts = recordPushSizes(owner);
 
     await owner.sync();
     await member.sync();
 
     expect(changeCounts).toEqual([100, 100, 50]);
-    expect(getTitles(member, listId)).toEqual(titles);
+    expect(getTitles(member.store, listId)).toEqual(titles);
   });
 
   it('ends a batch at the byte limit, and sends a larger change alone', async () => {
@@ -69,20 +68,20 @@ describe('push', () => {
 
   it('adds an item once when the push response is lost', async () => {
     const { owner, member, listId } = await createSharedList();
-    addItems(owner.store, listId, createNewItems('Milk'));
+    addItems(owner.store, listId, toNewItems(['Milk']));
     loseResponse(owner, PUSH);
 
     await owner.sync();
     await owner.sync();
     await member.sync();
 
-    expect(getTitles(owner, listId)).toEqual(['Milk']);
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(owner.store, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 
   it('does not pull after a failed push', async () => {
     const { owner, listId } = await createSharedList();
-    addItems(owner.store, listId, createNewItems('Milk'));
+    addItems(owner.store, listId, toNewItems(['Milk']));
     loseResponse(owner, PUSH);
     owner.requests.length = 0;
 
@@ -93,7 +92,7 @@ describe('push', () => {
 
   it('keeps an unanswered change across a relaunch', async () => {
     const { owner, member, listId } = await createSharedList();
-    addItems(owner.store, listId, createNewItems('Milk'));
+    addItems(owner.store, listId, toNewItems(['Milk']));
     const push = holdResponse(owner, PUSH);
     void owner.sync();
     await push.waitUntilHeld();
@@ -103,7 +102,7 @@ describe('push', () => {
     await owner.sync();
     await member.sync();
 
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 
   it('keeps an edit made while the first edit is in flight', async () => {
@@ -113,11 +112,11 @@ describe('push', () => {
     await holdResponse(owner, PUSH).runDuringCycle(() =>
       updateItem(owner.store, itemIds[0], { title: 'Soy milk' }),
     );
-    expect(getTitles(owner, listId)).toEqual(['Soy milk']);
+    expect(getTitles(owner.store, listId)).toEqual(['Soy milk']);
     await owner.sync();
     await member.sync();
 
-    expect(getTitles(member, listId)).toEqual(['Soy milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Soy milk']);
   });
 
   it('runs one more cycle for all requests made during a cycle', async () => {
@@ -174,21 +173,21 @@ describe('two devices', () => {
     await member.sync();
     await owner.sync();
 
-    expect(getTitles(owner, listId)).toEqual(['Soy milk']);
-    expect(getTitles(member, listId)).toEqual(['Soy milk']);
+    expect(getTitles(owner.store, listId)).toEqual(['Soy milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Soy milk']);
   });
 
   it('orders items with the same position alike on both devices', async () => {
     const { owner, member, listId } = await createSharedList();
-    addItems(owner.store, listId, createNewItems('Milk', 'Eggs'));
-    addItems(member.store, listId, createNewItems('Tea', 'Rice'));
+    addItems(owner.store, listId, toNewItems(['Milk', 'Eggs']));
+    addItems(member.store, listId, toNewItems(['Tea', 'Rice']));
 
     await owner.sync();
     await member.sync();
     await owner.sync();
 
-    expect(getTitles(owner, listId)).toHaveLength(4);
-    expect(getTitles(owner, listId)).toEqual(getTitles(member, listId));
+    expect(getTitles(owner.store, listId)).toHaveLength(4);
+    expect(getTitles(owner.store, listId)).toEqual(getTitles(member.store, listId));
   });
 
   it('lets a deletion win over a later edit', async () => {
@@ -199,7 +198,7 @@ describe('two devices', () => {
 
     await member.sync();
 
-    expect(getTitles(member, listId)).toEqual([]);
+    expect(getTitles(member.store, listId)).toEqual([]);
     expect(getPendingCount(member.store)).toBe(0);
   });
 
@@ -209,7 +208,7 @@ describe('two devices', () => {
 
     await member.sync();
 
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 
   it('keeps a list name and a display name changed during a pull', async () => {

@@ -29,7 +29,7 @@ export async function runSyncCycle(
 }
 
 async function pushOutbox(store: Store, session: Session): Promise<void> {
-  // Later changes wait for the next cycle, or steady ticking on a slow link would starve the pull.
+  // Later changes wait for the next cycle, or steady writes on a slow link would starve the pull.
   const lastSequence = getLastSequence(store);
   let batch = readBatch(store, lastSequence);
   while (batch.length > 0) {

@@ -2,14 +2,8 @@ import { sql } from 'drizzle-orm';
 
 import { createSharedList } from '../../test/create-shared-list';
 import { createErrorResponse } from '../../test/fakes/fake-server';
-import {
-  getTitles,
-  holdResponse,
-  interceptOnce,
-  PULL,
-  PUSH,
-  REFRESH,
-} from '../../test/sync-helpers';
+import { getTitles } from '../../test/list-factories';
+import { holdResponse, interceptOnce, PULL, PUSH, REFRESH } from '../../test/network-helpers';
 import { updateItem } from '../db/items';
 import { outbox } from '../db/schema';
 import { getPendingCount } from '../db/sync/outbox-queries';
@@ -66,7 +60,7 @@ describe.each(FAILURES)('%s', (_name, expectedError, respond) => {
 
     await device.sync();
 
-    expect(getTitles(device, listId)).toEqual(['Oat milk']);
+    expect(getTitles(device.store, listId)).toEqual(['Oat milk']);
     expect(getSyncState(device.store)).toMatchObject({ lastPulledAt, lastError: expectedError });
   });
 
@@ -145,5 +139,5 @@ it('reports a database that cannot be written, and recovers afterwards', async (
   await owner.sync();
 
   expect(getPendingCount(device.store)).toBe(0);
-  expect(getTitles(owner, listId)).toEqual(['Oat milk']);
+  expect(getTitles(owner.store, listId)).toEqual(['Oat milk']);
 });

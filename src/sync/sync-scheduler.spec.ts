@@ -1,19 +1,11 @@
 import { createSharedList } from '../../test/create-shared-list';
-import { HOUR_MS } from '../../test/fakes/fake-clock';
+import { advanceTime, installFakeTimeouts } from '../../test/fake-timers';
 import { createErrorResponse } from '../../test/fakes/fake-server';
-import {
-  advanceTime,
-  getTitles,
-  interceptOnce,
-  PULL,
-  PUSH,
-  installFakeTimeouts,
-} from '../../test/sync-helpers';
+import { getTitles, MILK } from '../../test/list-factories';
+import { interceptOnce, PULL, PUSH, waitForever } from '../../test/network-helpers';
 import { addItems } from '../db/items';
 import { getPendingCount } from '../db/sync/outbox-queries';
-
-const MILK = { title: 'Milk', recurrence: null };
-const waitForever = () => new Promise(() => {});
+import { HOUR_MS } from '../domain/time';
 
 installFakeTimeouts();
 
@@ -45,7 +37,7 @@ describe('triggers', () => {
     member.runtime.start();
     await advanceTime(0);
 
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 
   it('pushes a local write without a delay', async () => {

@@ -9,8 +9,8 @@ import type { Services } from '../platform/services';
 import { RealtimeSocket } from './realtime-socket';
 import type { SyncEngine } from './sync-engine';
 
-export const RETRY_DELAYS_MS = [5000, 30_000, 120_000, 600_000];
-export const POLL_INTERVAL_MS = 60_000;
+const RETRY_DELAYS_MS = [5000, 30_000, 120_000, 600_000];
+const POLL_INTERVAL_MS = 60_000;
 
 interface SchedulerDependencies {
   services: Services;

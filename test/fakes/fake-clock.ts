@@ -1,7 +1,3 @@
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** A clock that moves only when a test moves it. It starts on Monday 11 January 2027, 09:00 UTC. */
 export class FakeClock {
   constructor(private time = Date.parse('2027-01-11T09:00:00.000Z')) {}

@@ -1,10 +1,11 @@
-import { MINUTE_MS } from './fake-clock';
+import { MINUTE_MS } from '../../src/domain/time';
+import { createId } from '../api-user';
 import { FakeApiError, type FakeServerState } from './fake-server-state';
 
 export function createAccount(state: FakeServerState) {
-  const id = state.createId();
+  const id = createId();
   state.users.set(id, { id, displayName: '', email: null, createdAt: state.createStamp() });
-  const refreshToken = state.createId();
+  const refreshToken = createId();
   state.refreshTokens.set(refreshToken, id);
   return { ...createSession(state, id), refreshToken };
 }
@@ -60,7 +61,7 @@ export function deleteAccount(state: FakeServerState, userId) {
 }
 
 function createSession(state, userId) {
-  const accessToken = state.createId();
+  const accessToken = createId();
   state.accessTokens.set(accessToken, userId);
   return { userId, accessToken };
 }

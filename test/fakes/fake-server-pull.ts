@@ -1,5 +1,5 @@
 import { applyReactivation } from '../../src/domain/item';
-import { DAY_MS } from './fake-clock';
+import { DAY_MS } from '../../src/domain/time';
 import type { FakeServerState } from './fake-server-state';
 
 const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;

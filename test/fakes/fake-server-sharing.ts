@@ -1,5 +1,5 @@
 import { MAX_MEMBER_COUNT } from '../../src/domain/limits';
-import { DAY_MS } from './fake-clock';
+import { DAY_MS } from '../../src/domain/time';
 import { FakeApiError, type FakeServerState } from './fake-server-state';
 
 export function createInvite(state: FakeServerState, userId, listId) {

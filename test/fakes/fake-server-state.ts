@@ -39,10 +39,6 @@ export class FakeServerState {
     return new Date(this.lastStampMs).toISOString();
   }
 
-  createId() {
-    return randomBytes(16).toString('base64url').slice(0, 21);
-  }
-
   createCode(length: number) {
     const alphabet = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
     return [...randomBytes(length)].map((byte) => alphabet[byte % alphabet.length]).join('');

@@ -2,10 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import postgres from 'postgres';
 
-import { getItems } from '../../src/db/item-queries';
 import { addItems, updateItem } from '../../src/db/items';
 import { getPendingCount } from '../../src/db/sync/outbox-queries';
 import { createSharedList } from '../create-shared-list';
+import { getTitles } from '../list-factories';
 import { startRealServer } from '../start-real-server';
 
 let server;
@@ -20,10 +20,6 @@ afterAll(async () => {
   await sql.end();
   await server.stop();
 });
-
-function getTitles(device, listId) {
-  return getItems(device.store, listId).map((item) => item.title);
-}
 
 async function waitUntilWriteIsBlocked() {
   const findBlockedWrites = () =>
@@ -58,7 +54,7 @@ it('delivers each change once after the server is killed during a push', async (
   await owner.sync();
   await member.sync();
 
-  expect(getTitles(member, listId)).toEqual(expectedTitles);
+  expect(getTitles(member.store, listId)).toEqual(expectedTitles);
 });
 
 it('does not repeat a change that was committed just before a restart', async () => {
@@ -79,5 +75,5 @@ it('does not repeat a change that was committed just before a restart', async ()
   owner.interceptRequest = (_request, send) => send();
   await owner.sync();
 
-  expect(getTitles(owner, listId)).toEqual(['Soy milk']);
+  expect(getTitles(owner.store, listId)).toEqual(['Soy milk']);
 });

@@ -1,5 +1,5 @@
+import { HOUR_MS } from '../../src/domain/time';
 import { ApiUser, buildChange, buildItemCreate, createId } from '../api-user';
-import { HOUR_MS } from '../fakes/fake-clock';
 import { describeContract } from './contract-servers';
 
 describeContract('sync contract', (getServer) => {

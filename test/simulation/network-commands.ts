@@ -1,5 +1,5 @@
 import { getLists } from '../../src/db/lists';
-import { MINUTE_MS } from '../fakes/fake-clock';
+import { MINUTE_MS } from '../../src/domain/time';
 import { FAULT_KINDS } from './simulated-device';
 import { pickElement } from './user-commands';
 

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../test/create-test-device';
-import { createListWithReminder } from '../../../test/reminder-factories';
-import { renderApp } from '../../../test/render-app';
+import { createListWithReminder } from '../../../test/list-factories';
+import { openListScreen, renderApp } from '../../../test/render-app';
 import { enterText, pressButton } from '../../../test/screen-actions';
 
 let device;
@@ -41,10 +41,7 @@ it('returns to Lists from another screen when the list is gone', async () => {
 });
 
 it('returns to a list that is already open instead of opening it twice', async () => {
-  await renderApp(device);
-  await pressButton(/Weekly shop/);
-  await pressButton('List menu');
-  await pressButton('Reminders');
+  await openListScreen(device, 'Reminders');
 
   await tapNotification(listId);
   await pressButton('Back');

@@ -3,9 +3,10 @@ import { Profiler } from 'react';
 
 import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
+import { advanceTime } from '../../../test/fake-timers';
 import { createErrorResponse } from '../../../test/fakes/fake-server';
-import { renderWithRuntime } from '../../../test/render-with-runtime';
-import { advanceTime, holdResponse, PUSH } from '../../../test/sync-helpers';
+import { holdResponse, PUSH } from '../../../test/network-helpers';
+import { renderWithRuntime } from '../../../test/render-component';
 import { REQUEST_TIMEOUT_MS } from '../../api/transport';
 import { getItem } from '../../db/item-queries';
 import { completeItem } from '../../db/items';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addListMember, createSharedList } from '../../../test/create-shared-list';
-import { renderWithRuntime } from '../../../test/render-with-runtime';
-import { getTitles } from '../../../test/sync-helpers';
+import { getTitles } from '../../../test/list-factories';
+import { renderWithRuntime } from '../../../test/render-component';
 import { deleteItem, updateItem } from '../../db/items';
 import { createList, deleteList } from '../../db/lists';
 import { getListRemovals } from '../../db/sync/notices';
@@ -69,7 +69,7 @@ it('restores an edit of a deleted item', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Restore' }));
 
-  expect(getTitles(member, listId)).toEqual(['Oat milk']);
+  expect(getTitles(member.store, listId)).toEqual(['Oat milk']);
   expect(screen.queryByText('An edit wasn’t saved')).toBeNull();
 });
 
@@ -78,6 +78,6 @@ it('discards an edit of a deleted item', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
 
-  expect(getTitles(member, listId)).toEqual([]);
+  expect(getTitles(member.store, listId)).toEqual([]);
   expect(screen.queryByText('An edit wasn’t saved')).toBeNull();
 });

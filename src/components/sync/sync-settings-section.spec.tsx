@@ -2,12 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
-import { MINUTE_MS } from '../../../test/fakes/fake-clock';
+import { advanceTime } from '../../../test/fake-timers';
 import { createErrorResponse } from '../../../test/fakes/fake-server';
-import { renderWithRuntime } from '../../../test/render-with-runtime';
-import { advanceTime, getTitles, holdResponse, PULL } from '../../../test/sync-helpers';
+import { getTitles } from '../../../test/list-factories';
+import { holdResponse, PULL } from '../../../test/network-helpers';
+import { renderWithRuntime } from '../../../test/render-component';
 import { deleteItemRow } from '../../db/item-rows';
 import { completeItem } from '../../db/items';
+import { MINUTE_MS } from '../../domain/time';
 import { SyncSettingsSection } from './sync-settings-section';
 
 async function pressSyncNow() {
@@ -56,7 +58,7 @@ it('repairs the local rows with Sync now', async () => {
 
   await pressSyncNow();
 
-  expect(getTitles(owner, listId)).toEqual(['Milk']);
+  expect(getTitles(owner.store, listId)).toEqual(['Milk']);
 });
 
 it('shows progress until the cycle ends', async () => {

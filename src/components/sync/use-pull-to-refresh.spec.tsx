@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { RefreshControl, ScrollView } from 'react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
-import { renderWithRuntime } from '../../../test/render-with-runtime';
-import { getTitles } from '../../../test/sync-helpers';
+import { getTitles } from '../../../test/list-factories';
+import { renderWithRuntime } from '../../../test/render-component';
 import { addItems } from '../../db/items';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -21,7 +21,7 @@ it('fetches the changes, and then stops refreshing', async () => {
 
   await act(() => getControlProps().onRefresh());
 
-  expect(getTitles(member, listId)).toEqual(['Milk']);
+  expect(getTitles(member.store, listId)).toEqual(['Milk']);
   expect(getControlProps().refreshing).toBe(false);
 });
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../test/create-test-device';
-import { renderApp } from '../../../test/render-app';
+import { createTitles, seedList } from '../../../test/list-factories';
+import { openListScreen } from '../../../test/render-app';
 import { enterText, pressButton } from '../../../test/screen-actions';
-import { buildTitles, insertList, insertTemplate } from '../../../test/template-factories';
+import { seedTemplate } from '../../../test/template-factories';
 import { getTemplates } from '../../db/templates';
 
 let device;
@@ -13,11 +14,8 @@ beforeEach(async () => {
 });
 
 async function openSheet(titles = ['Tent', 'Stove']) {
-  insertList(device.store, 'Camping', titles);
-  await renderApp(device);
-  await pressButton(/Camping/);
-  await pressButton('List menu');
-  await pressButton('Save as template');
+  seedList(device.store, { name: 'Camping', active: titles });
+  await openListScreen(device, 'Save as template', 'Camping');
 }
 
 function getTitlesByName() {
@@ -54,7 +52,7 @@ describe('Save as template', () => {
   });
 
   it('states the count of a list over 300 items, and offers no Save', async () => {
-    await openSheet(buildTitles(342));
+    await openSheet(createTitles(342));
 
     expect(screen.getByText('This list has 342 items')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
@@ -63,7 +61,7 @@ describe('Save as template', () => {
 
 describe('Save as template under a name in use', () => {
   beforeEach(async () => {
-    insertTemplate(device.store, 'Camping', ['Matches']);
+    seedTemplate(device.store, 'Camping', ['Matches']);
     await openSheet();
     await pressButton('Save');
   });

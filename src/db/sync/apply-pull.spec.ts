@@ -2,8 +2,9 @@ import { eq } from 'drizzle-orm';
 
 import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
-import { DAY_MS } from '../../../test/fakes/fake-clock';
-import { getTitles, holdResponse, PULL } from '../../../test/sync-helpers';
+import { getTitles, MILK } from '../../../test/list-factories';
+import { holdResponse, PULL } from '../../../test/network-helpers';
+import { DAY_MS } from '../../domain/time';
 import { getItem } from '../item-queries';
 import { addItems, deleteItem, restoreItems, updateItem } from '../items';
 import { createList, deleteList, getLists, getMemberCount, updateList } from '../lists';
@@ -12,7 +13,6 @@ import { createTemplate, deleteTemplate, getTemplates, updateTemplate } from '..
 import { getItemTopic, getListTopic } from '../topics';
 import { getSyncState } from './sync-state';
 
-const MILK = { title: 'Milk', recurrence: null };
 const TRAVEL = { name: 'Travel', items: [{ id: 'passport', title: 'Passport', recurrence: null }] };
 
 /** Runs `action` while the response of a snapshot pull is on its way. */
@@ -47,7 +47,7 @@ describe('pending changes', () => {
 
     await runDuringSnapshot(owner, () => deleteItem(owner.store, itemIds[0]));
 
-    expect(getTitles(owner, listId)).toEqual([]);
+    expect(getTitles(owner.store, listId)).toEqual([]);
   });
 
   it('does not bring back a list whose deletion is pending', async () => {
@@ -68,7 +68,7 @@ describe('pending changes', () => {
       restoreItems(owner.store, listId, [item]);
     });
 
-    expect(getTitles(owner, listId)).toEqual(['Milk']);
+    expect(getTitles(owner.store, listId)).toEqual(['Milk']);
   });
 
   it('syncs a deletion that is undone after a snapshot', async () => {
@@ -81,7 +81,7 @@ describe('pending changes', () => {
     await owner.sync();
     await member.sync();
 
-    expect(getTitles(member, listId)).toEqual(['Milk']);
+    expect(getTitles(member.store, listId)).toEqual(['Milk']);
   });
 
   it('keeps a list, an item and a template created during a snapshot', async () => {
@@ -94,7 +94,7 @@ describe('pending changes', () => {
       createTemplate(device.store, TRAVEL);
     });
 
-    expect(getTitles(device, listId)).toEqual(['Milk']);
+    expect(getTitles(device.store, listId)).toEqual(['Milk']);
     expect(getTemplates(device.store)).toHaveLength(1);
   });
 
@@ -124,7 +124,7 @@ describe('snapshot', () => {
 
     await member.sync();
 
-    expect(getTitles(member, listId)).toEqual(['Eggs']);
+    expect(getTitles(member.store, listId)).toEqual(['Eggs']);
   });
 
   it('removes a former member and a revoked invite code', async () => {

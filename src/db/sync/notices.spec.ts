@@ -1,19 +1,13 @@
 import { createSharedList } from '../../../test/create-shared-list';
-import { createTestDevice } from '../../../test/create-test-device';
-import { getTitles, holdResponse, PULL } from '../../../test/sync-helpers';
+import { createSecondDevice, createTestDevice } from '../../../test/create-test-device';
+import { getTitles } from '../../../test/list-factories';
+import { holdResponse, PULL } from '../../../test/network-helpers';
 import { addItems, completeItem, deleteItem, updateItem } from '../items';
 import { deleteList, getLists } from '../lists';
 import { getProfile } from '../profile';
 import { createTemplate, deleteTemplate, getTemplates, updateTemplate } from '../templates';
 import { restoreLostText } from './lost-text';
 import { getListRemovals, getLostTexts } from './notices';
-
-async function createSecondDevice(device) {
-  const secondDevice = await createTestDevice({ server: device.server });
-  secondDevice.tokenStore.tokens = device.tokenStore.tokens;
-  await secondDevice.sync();
-  return secondDevice;
-}
 
 async function createListWithDeletedItem() {
   const shared = await createSharedList({ itemTitles: ['Milk'] });
@@ -36,7 +30,7 @@ describe('removed list', () => {
     expect(getListRemovals(member.store)).toMatchObject([
       { listName: 'Weekly shop', reason: 'accessEnded' },
     ]);
-    expect(getTitles(owner, listId)).toEqual([]);
+    expect(getTitles(owner.store, listId)).toEqual([]);
   });
 
   it('keeps the notice of a background sync until the next launch', async () => {
@@ -115,7 +109,7 @@ describe('lost text', () => {
     await member.sync();
     await owner.sync();
 
-    expect(getTitles(owner, listId)).toEqual(['Oat milk']);
+    expect(getTitles(owner.store, listId)).toEqual(['Oat milk']);
     expect(getLostTexts(member.store)).toEqual([]);
   });
 

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
-import { HOUR_MS } from '../../../test/fakes/fake-clock';
-import { getActiveTitles, seedList } from '../../../test/item-factories';
+import { getActiveTitles, seedList } from '../../../test/list-factories';
 import {
   getDisplayedTitles,
   openListDetail,
@@ -11,6 +10,7 @@ import {
 import { enterText, pressButton } from '../../../test/screen-actions';
 import { getItem, getItems } from '../../db/item-queries';
 import { deleteItem, updateItem } from '../../db/items';
+import { HOUR_MS } from '../../domain/time';
 
 async function openActiveItem(line = 'Milk') {
   const context = await renderListDetail({ active: [line, 'Eggs'] });

@@ -3,24 +3,22 @@ import * as Clipboard from 'expo-clipboard';
 
 import { createDeviceWithList } from '../../../test/account-helpers';
 import { createTestDevice } from '../../../test/create-test-device';
-import { DAY_MS } from '../../../test/fakes/fake-clock';
-import { flushPromises, renderApp } from '../../../test/render-app';
-import { enterText, pressButton } from '../../../test/screen-actions';
+import { countRequests, failOnce, holdResponse, JOIN } from '../../../test/network-helpers';
+import { renderApp } from '../../../test/render-app';
 import {
-  countRequests,
-  failOnce,
+  enterText,
+  flushPromises,
   getButton,
   openLink,
+  pressButton,
   pressButtonTwice,
   setConnected,
-} from '../../../test/sharing-helpers';
-import { holdResponse } from '../../../test/sync-helpers';
+} from '../../../test/screen-actions';
 import { getLists } from '../../db/lists';
 import { buildInviteMessage } from '../../domain/invite';
+import { DAY_MS } from '../../domain/time';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
-
-const JOIN = 'POST /join';
 
 async function createInvitedDevice() {
   const { device: owner, listId, server } = await createDeviceWithList('Weekly shop');

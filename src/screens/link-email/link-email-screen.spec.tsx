@@ -2,18 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { createDeviceWithList, EMAIL, linkEmail, requestCode } from '../../../test/account-helpers';
 import { createTestDevice } from '../../../test/create-test-device';
-import { MINUTE_MS } from '../../../test/fakes/fake-clock';
-import { renderApp } from '../../../test/render-app';
-import { enterText, pressButton } from '../../../test/screen-actions';
+import { failOnce, START_LINK } from '../../../test/network-helpers';
+import { openSettings, renderApp } from '../../../test/render-app';
 import {
-  failOnce,
+  enterText,
   getButton,
   openLink,
-  openSettings,
+  pressButton,
   pressButtonTwice,
   setConnected,
-} from '../../../test/sharing-helpers';
+} from '../../../test/screen-actions';
 import { getProfile } from '../../db/profile';
+import { MINUTE_MS } from '../../domain/time';
 
 async function enterAddress(address = EMAIL, device?) {
   const renderedDevice = await openSettings(device);
@@ -72,7 +72,7 @@ describe('Link e-mail', () => {
     [503, 'mail_unavailable', 'Couldn’t send the e-mail'],
     [429, 'rate_limited', 'Too many attempts'],
   ])('explains %d %s', async (status, errorCode, expectedTitle) => {
-    failOnce(await enterAddress(), 'POST /auth/link/start', status, errorCode);
+    failOnce(await enterAddress(), START_LINK, status, errorCode);
 
     await pressButton('Send code');
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTitles } from '../../../test/item-factories';
+import { createTitles } from '../../../test/list-factories';
 import { renderListDetail, toggleItem } from '../../../test/render-list-detail';
 import { pressButton } from '../../../test/screen-actions';
 import * as itemCard from './item-card';
@@ -24,7 +24,7 @@ describe('rendering a list of 500 items', () => {
     ({ device } = await renderListDetail({ active: createTitles(500), done: ['Bins every week'] }));
   });
 
-  it('renders only the ticked row again', async () => {
+  it('renders only the completed row again', async () => {
     expect(await getRerenderedTitles(() => toggleItem('Item 1'))).toEqual(['Item 1']);
   });
 

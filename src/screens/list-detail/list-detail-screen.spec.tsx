@@ -1,16 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
-import { MINUTE_MS } from '../../../test/fakes/fake-clock';
-import { getActiveTitles } from '../../../test/item-factories';
-import { flushPromises } from '../../../test/render-app';
+import { getActiveTitles } from '../../../test/list-factories';
 import {
   getDisplayedTitles,
   openListDetail,
   renderListDetail,
   toggleItem,
 } from '../../../test/render-list-detail';
-import { pressButton } from '../../../test/screen-actions';
+import { flushPromises, pressButton } from '../../../test/screen-actions';
+import { MINUTE_MS } from '../../domain/time';
 
 async function runAccessibilityAction(title, actionName) {
   const row = screen.getByRole('checkbox', { name: title });
@@ -18,8 +17,8 @@ async function runAccessibilityAction(title, actionName) {
   await flushPromises();
 }
 
-describe('ticking', () => {
-  it('writes the tick before the row moves', async () => {
+describe('completing an item', () => {
+  it('writes the completion before the row moves', async () => {
     const { store, listId } = await renderListDetail({ active: ['Milk', 'Eggs'] });
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Milk' }));
@@ -48,7 +47,7 @@ describe('ticking', () => {
     expect(getDisplayedTitles()).toEqual(['Milk', 'Eggs']);
   });
 
-  it('unticks a done item', async () => {
+  it('reopens a done item', async () => {
     await renderListDetail({ done: ['Milk'] });
     await pressButton('Done · 1');
 
@@ -149,7 +148,7 @@ describe('the menu', () => {
     expect(device.sharedTexts).toEqual(['☐ Milk\n☐ Eggs']);
   });
 
-  it('unticks all items, with Undo', async () => {
+  it('reopens all items, with Undo', async () => {
     await renderListDetail({ done: ['Milk', 'Eggs'], active: ['Tea'] });
     await pressButton('List menu');
 

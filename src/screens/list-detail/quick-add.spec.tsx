@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTitles, getActiveTitles } from '../../../test/item-factories';
-import { flushPromises } from '../../../test/render-app';
+import { createTitles, getActiveTitles } from '../../../test/list-factories';
 import { getDisplayedTitles, renderListDetail } from '../../../test/render-list-detail';
-import { enterText, pressButton } from '../../../test/screen-actions';
+import { enterText, flushPromises, pressButton } from '../../../test/screen-actions';
 import { getItem, getItemCount, getItems } from '../../db/item-queries';
 import { updateItem } from '../../db/items';
 

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
-import { flushPromises, renderApp } from '../../../test/render-app';
-import { enterText, pressButton } from '../../../test/screen-actions';
+import { openListScreen, renderApp } from '../../../test/render-app';
+import { enterText, flushPromises, pressButton } from '../../../test/screen-actions';
 import { getItems } from '../../db/item-queries';
 import { createList, getList, getLists, updateList } from '../../db/lists';
 import { copyToTemplate } from '../../db/templates';
@@ -15,10 +15,7 @@ async function openNewList(device?) {
 }
 
 async function openEditList(device) {
-  await renderApp(device);
-  await pressButton(/Weekly shop/);
-  await pressButton('List menu');
-  await pressButton('Edit list');
+  await openListScreen(device, 'Edit list');
 }
 
 describe('New list', () => {

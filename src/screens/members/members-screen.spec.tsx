@@ -1,14 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
-import { pressButton } from '../../../test/screen-actions';
-import {
-  countRequests,
-  failOnce,
-  openListScreen,
-  pressButtonTwice,
-  setConnected,
-} from '../../../test/sharing-helpers';
+import { countRequests, failOnce } from '../../../test/network-helpers';
+import { openListScreen } from '../../../test/render-app';
+import { pressButton, pressButtonTwice, setConnected } from '../../../test/screen-actions';
 import { getLists } from '../../db/lists';
 import { setDisplayName } from '../../db/profile';
 

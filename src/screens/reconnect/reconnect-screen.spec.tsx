@@ -7,8 +7,13 @@ import {
   linkEmail,
 } from '../../../test/account-helpers';
 import { renderApp } from '../../../test/render-app';
-import { enterText, pressButton } from '../../../test/screen-actions';
-import { getButton, pressButtonTwice, setConnected } from '../../../test/sharing-helpers';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  pressButtonTwice,
+  setConnected,
+} from '../../../test/screen-actions';
 
 async function openReconnect({ hasEmail = false } = {}) {
   const { device, server } = await createDeviceWithList('Weekly shop');

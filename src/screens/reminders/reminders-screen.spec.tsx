@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
 import { createTestDevice } from '../../../test/create-test-device';
-import { createListWithReminder } from '../../../test/reminder-factories';
-import { flushPromises, renderApp } from '../../../test/render-app';
-import { pressButton } from '../../../test/screen-actions';
+import { createListWithReminder } from '../../../test/list-factories';
+import { openListScreen } from '../../../test/render-app';
+import { pressButton, pressControl } from '../../../test/screen-actions';
 import { Button } from '../../components/button';
 import { addItems, completeItem } from '../../db/items';
 import { createList } from '../../db/lists';
@@ -28,16 +28,8 @@ beforeEach(async () => {
   notifier = device.notifier;
 });
 
-async function pressControl(role, name) {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await flushPromises();
-}
-
 async function openReminders(renderedDevice = device) {
-  await renderApp(renderedDevice);
-  await pressButton(/Weekly shop/);
-  await pressButton('List menu');
-  await pressButton('Reminders');
+  await openListScreen(renderedDevice, 'Reminders');
 }
 
 async function returnFromSettings(permission) {

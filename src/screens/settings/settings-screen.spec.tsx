@@ -1,21 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSharedList } from '../../../test/create-shared-list';
-import { enterText, pressButton } from '../../../test/screen-actions';
+import { countRequests, DELETE_ACCOUNT, failOnce } from '../../../test/network-helpers';
+import { openSettings } from '../../../test/render-app';
 import {
-  countRequests,
-  failOnce,
+  enterText,
   getButton,
-  openSettings,
+  pressButton,
   pressButtonTwice,
   setConnected,
-} from '../../../test/sharing-helpers';
+} from '../../../test/screen-actions';
 import { getLists } from '../../db/lists';
 import { getProfile } from '../../db/profile';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '4.5.6' } }));
-
-const DELETE_ACCOUNT = 'DELETE /account';
 
 async function enterDisplayName(name) {
   const device = await openSettings();

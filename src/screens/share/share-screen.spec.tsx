@@ -3,19 +3,18 @@ import * as Clipboard from 'expo-clipboard';
 
 import { createDeviceWithList, linkEmail } from '../../../test/account-helpers';
 import { createSharedList } from '../../../test/create-shared-list';
-import { DAY_MS } from '../../../test/fakes/fake-clock';
-import { enterText, pressButton } from '../../../test/screen-actions';
+import { countRequests, failOnce, holdResponse } from '../../../test/network-helpers';
+import { openListScreen } from '../../../test/render-app';
 import {
-  countRequests,
-  failOnce,
+  enterText,
   getButton,
-  openListScreen,
+  pressButton,
   pressButtonTwice,
   setConnected,
-} from '../../../test/sharing-helpers';
-import { holdResponse } from '../../../test/sync-helpers';
+} from '../../../test/screen-actions';
 import { getInviteCode } from '../../db/members';
 import { getProfile, setDisplayName } from '../../db/profile';
+import { DAY_MS } from '../../domain/time';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

@@ -1,10 +1,16 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../test/create-test-device';
-import { flushPromises, renderApp } from '../../../test/render-app';
-import { enterText, pressButton } from '../../../test/screen-actions';
-import { buildTitles, getTemplateTitles, insertTemplate } from '../../../test/template-factories';
-import { getButtonNames, openTemplatesTab } from '../../../test/template-screen-helpers';
+import { createTitles } from '../../../test/list-factories';
+import { renderApp } from '../../../test/render-app';
+import {
+  enterText,
+  flushPromises,
+  getButtonNames,
+  openTab,
+  pressButton,
+} from '../../../test/screen-actions';
+import { getTemplateTitles, seedTemplate } from '../../../test/template-factories';
 import {
   createTemplateItems,
   deleteTemplate,
@@ -23,14 +29,14 @@ beforeEach(async () => {
 
 async function openNewTemplate() {
   await renderApp(device);
-  await openTemplatesTab();
+  await openTab('Templates');
   await pressButton('New template');
 }
 
 async function openEditor(titles = ['Passport', 'Chargers', 'Hat']) {
-  const { id } = insertTemplate(store, 'Travel', titles);
+  const { id } = seedTemplate(store, 'Travel', titles);
   await renderApp(device);
-  await openTemplatesTab();
+  await openTab('Templates');
   await pressButton(/^Travel,/);
   await pressButton('Edit');
   return id;
@@ -102,7 +108,7 @@ describe('adding lines', () => {
   });
 
   it('refuses line 301 and keeps its text', async () => {
-    await openEditor(buildTitles(300));
+    await openEditor(createTitles(300));
 
     await addLine('One more');
 

@@ -1,16 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../test/create-test-device';
+import { createTitles, getTitles, seedList } from '../../../test/list-factories';
 import { renderApp } from '../../../test/render-app';
-import { enterText, pressButton } from '../../../test/screen-actions';
-import {
-  buildTitles,
-  getListTitles,
-  getTemplateTitles,
-  insertList,
-  insertTemplate,
-} from '../../../test/template-factories';
-import { getButtonNames, openTemplatesTab } from '../../../test/template-screen-helpers';
+import { enterText, getButtonNames, openTab, pressButton } from '../../../test/screen-actions';
+import { getTemplateTitles, seedTemplate } from '../../../test/template-factories';
 import { getLists } from '../../db/lists';
 import { deleteTemplate, getTemplates } from '../../db/templates';
 
@@ -24,47 +18,47 @@ beforeEach(async () => {
   store = device.store;
 });
 
-async function openTab() {
+async function renderTemplatesTab() {
   await renderApp(device);
-  await openTemplatesTab();
+  await openTab('Templates');
 }
 
 async function openTravelSheet() {
-  const template = insertTemplate(store, 'Travel', ['Passport', 'Chargers']);
-  await openTab();
+  const template = seedTemplate(store, 'Travel', ['Passport', 'Chargers']);
+  await renderTemplatesTab();
   await pressButton(/^Travel,/);
   return template;
 }
 
 describe('the Templates tab', () => {
   it('explains Save as template while it is empty', async () => {
-    await openTab();
+    await renderTemplatesTab();
 
     expect(screen.getByText(/choose “Save as template”/)).toBeOnTheScreen();
   });
 
   it("shows a template's counts and first titles", async () => {
     const recurrence = { value: 4, unit: 'weeks' };
-    insertTemplate(store, 'Deep clean', [{ title: 'Oven', recurrence }, 'Windows']);
+    seedTemplate(store, 'Deep clean', [{ title: 'Oven', recurrence }, 'Windows']);
 
-    await openTab();
+    await renderTemplatesTab();
 
     expect(screen.getByText('2 items · 1 repeats')).toBeOnTheScreen();
     expect(screen.getByText('Oven, Windows')).toBeOnTheScreen();
   });
 
   it('has no search field for seven templates', async () => {
-    buildTitles(7).forEach((name) => insertTemplate(store, name));
+    createTitles(7).forEach((name) => seedTemplate(store, name));
 
-    await openTab();
+    await renderTemplatesTab();
 
     expect(screen.queryByLabelText('Search templates')).not.toBeOnTheScreen();
   });
 
   it('searches eight templates', async () => {
-    buildTitles(7).forEach((name) => insertTemplate(store, name));
-    insertTemplate(store, 'Travel');
-    await openTab();
+    createTitles(7).forEach((name) => seedTemplate(store, name));
+    seedTemplate(store, 'Travel');
+    await renderTemplatesTab();
 
     await enterText('Search templates', 'trav');
 
@@ -72,8 +66,8 @@ describe('the Templates tab', () => {
   });
 
   it('says when a search has no matches', async () => {
-    buildTitles(8).forEach((name) => insertTemplate(store, name));
-    await openTab();
+    createTitles(8).forEach((name) => seedTemplate(store, name));
+    await renderTemplatesTab();
 
     await enterText('Search templates', 'snorkel');
 
@@ -81,8 +75,8 @@ describe('the Templates tab', () => {
   });
 
   it('refuses a 201st template before the editor opens', async () => {
-    buildTitles(200).forEach((name) => insertTemplate(store, name));
-    await openTab();
+    createTitles(200).forEach((name) => seedTemplate(store, name));
+    await renderTemplatesTab();
 
     await pressButton('New template');
 
@@ -93,7 +87,7 @@ describe('the Templates tab', () => {
 
 describe("a template's sheet", () => {
   it('imports into the picked list and opens it', async () => {
-    insertList(store, 'Porto', ['Tickets']);
+    seedList(store, { name: 'Porto', active: ['Tickets'] });
     await openTravelSheet();
     await pressButton('Import into…');
 
@@ -103,7 +97,7 @@ describe("a template's sheet", () => {
   });
 
   it('keeps the list picker open when the picked list is full', async () => {
-    insertList(store, 'Stocktake', buildTitles(499));
+    seedList(store, { name: 'Stocktake', active: createTitles(499) });
     await openTravelSheet();
     await pressButton('Import into…');
 
@@ -120,7 +114,7 @@ describe("a template's sheet", () => {
     await pressButton('New list from template');
     await pressButton('Save');
 
-    expect(getListTitles(store, getLists(store)[0].id)).toEqual(['Passport', 'Chargers']);
+    expect(getTitles(store, getLists(store)[0].id)).toEqual(['Passport', 'Chargers']);
   });
 
   it('duplicates it', async () => {

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton, openTab } from './support';
+import { getButton, openTab } from './flows';
 
 export function buildTitles(titleCount: number): string[] {
   return Array.from({ length: titleCount }, (_, index) => `Line ${index + 1}`);

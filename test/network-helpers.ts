@@ -1,13 +1,13 @@
-import { getItems } from '../src/db/item-queries';
 import type { TestDevice } from './create-test-device';
+import { createErrorResponse } from './fakes/fake-server';
 
 export const PUSH = 'POST /sync/push';
 export const PULL = 'GET /sync/pull';
 export const REFRESH = 'POST /auth/refresh';
-
-export function getTitles(device: TestDevice, listId: string) {
-  return getItems(device.store, listId).map((item) => item.title);
-}
+export const JOIN = 'POST /join';
+export const START_LINK = 'POST /auth/link/start';
+export const CONFIRM_LINK = 'POST /auth/link/confirm';
+export const DELETE_ACCOUNT = 'DELETE /account';
 
 /** Hands the device's next request for `route` ("METHOD /path") to `intercept`. */
 export function interceptOnce(device: TestDevice, route: string, intercept) {
@@ -54,15 +54,15 @@ export function holdResponse(device: TestDevice, route: string) {
   };
 }
 
-/** Fakes only timeouts and intervals, so that response bodies are still read. */
-export function installFakeTimeouts() {
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-  );
-  afterEach(() => jest.useRealTimers());
+/** Answers the device's next request for `route` ("METHOD /path") with an API error. */
+export function failOnce(device: TestDevice, route: string, status: number, errorCode: string) {
+  interceptOnce(device, route, async () => createErrorResponse(status, errorCode));
 }
 
-/** Fires the timers that are due, and lets the cycles that they start run as far as they can. */
-export async function advanceTime(durationMs: number) {
-  await jest.advanceTimersByTimeAsync(durationMs);
+export function countRequests(device: TestDevice, route: string) {
+  return device.requests.filter((request) => request === route).length;
+}
+
+export function waitForever() {
+  return new Promise(() => {});
 }

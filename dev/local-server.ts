@@ -16,8 +16,6 @@ const RETAINED_OUTPUT_LENGTH = 20_000;
 export interface LocalServer {
   url: string;
   databaseUrl: string;
-  /** The end of the process's standard output and standard error. */
-  getOutput(): string;
   /** Ends the process with `signal` and starts another on the same port and database. */
   restart(signal?: NodeJS.Signals): Promise<void>;
   /** Ends the process and drops its database. */
@@ -93,7 +91,7 @@ export async function startLocalServer(
     await stop();
     throw error;
   }
-  return { url, databaseUrl, getOutput: () => output, restart, stop };
+  return { url, databaseUrl, restart, stop };
 }
 
 function hasExited(childProcess: ChildProcess): boolean {

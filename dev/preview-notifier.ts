@@ -3,21 +3,13 @@ import {
   type Notifier,
   type ScheduledNotification,
 } from '../src/notifications/notifier';
-
-/** A JSON array of `{ id, listId, weekday, time, text }`. */
-const NOTIFICATIONS_KEY = 'dev.notifications';
-/** "denied" denies the permission. */
-const PERMISSION_KEY = 'dev.notificationPermission';
-/** A list id. The next page load acts as a launch from that list's notification. */
-const TAPPED_LIST_ID_KEY = 'dev.tappedListId';
-/** "available" offers the exact-alarm setting, as Android does. */
-const EXACT_ALARM_SETTING_KEY = 'dev.exactAlarmSetting';
+import { STORAGE_KEYS } from './storage-keys';
 
 const IOS_CAPACITY = 64;
 
 /** Records the notifications in localStorage. None is ever delivered. */
 export function createPreviewNotifier(): Notifier {
-  const hasExactAlarmSetting = localStorage.getItem(EXACT_ALARM_SETTING_KEY) === 'available';
+  const hasExactAlarmSetting = localStorage.getItem(STORAGE_KEYS.exactAlarmSetting) === 'available';
   return {
     capacity: IOS_CAPACITY,
     maxDeliveryDelayMs: 0,
@@ -34,8 +26,8 @@ export function createPreviewNotifier(): Notifier {
       writeNotifications(readNotifications().filter(({ id }) => !ids.includes(id)));
     },
     subscribeToTaps(listener) {
-      const listId = localStorage.getItem(TAPPED_LIST_ID_KEY);
-      localStorage.removeItem(TAPPED_LIST_ID_KEY);
+      const listId = localStorage.getItem(STORAGE_KEYS.tappedListId);
+      localStorage.removeItem(STORAGE_KEYS.tappedListId);
       if (listId !== null) {
         listener(listId);
       }
@@ -46,13 +38,14 @@ export function createPreviewNotifier(): Notifier {
 }
 
 async function getPermission() {
-  return localStorage.getItem(PERMISSION_KEY) === 'denied' ? 'denied' : 'granted';
+  const permission = localStorage.getItem(STORAGE_KEYS.notificationPermission);
+  return permission === 'denied' || permission === 'undetermined' ? permission : 'granted';
 }
 
 function readNotifications(): ScheduledNotification[] {
-  return JSON.parse(localStorage.getItem(NOTIFICATIONS_KEY) ?? '[]');
+  return JSON.parse(localStorage.getItem(STORAGE_KEYS.notifications) ?? '[]');
 }
 
 function writeNotifications(notifications: ScheduledNotification[]): void {
-  localStorage.setItem(NOTIFICATIONS_KEY, JSON.stringify(notifications));
+  localStorage.setItem(STORAGE_KEYS.notifications, JSON.stringify(notifications));
 }

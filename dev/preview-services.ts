@@ -31,7 +31,8 @@ export function createPreviewServices(): Services {
     getTime: () => Date.now(),
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     shareText,
-    openSystemSettings,
+    // A browser has no settings screen for the app.
+    openSystemSettings: async () => {},
     TimePicker: PreviewTimePicker,
   };
 }
@@ -56,9 +57,4 @@ async function shareText(text: string): Promise<void> {
   const sharedTexts: string[] = JSON.parse(localStorage.getItem(STORAGE_KEYS.sharedTexts) ?? '[]');
   localStorage.setItem(STORAGE_KEYS.sharedTexts, JSON.stringify([...sharedTexts, text]));
   await setStringAsync(text);
-}
-
-async function openSystemSettings(): Promise<void> {
-  const openCount = Number(localStorage.getItem(STORAGE_KEYS.systemSettingsOpenCount));
-  localStorage.setItem(STORAGE_KEYS.systemSettingsOpenCount, String(openCount + 1));
 }

@@ -1,9 +1,8 @@
-import type { Recurrence, RecurrenceUnit } from '../src/domain/recurrence';
+import type { RecurrenceUnit } from '../src/domain/recurrence';
 import type { Seed, SeedItem } from './seed-types';
 
 function createRecurringItem(title: string, value: number, unit: RecurrenceUnit): SeedItem {
-  const recurrence: Recurrence = { value, unit };
-  return { title, recurrence };
+  return { title, recurrence: { value, unit } };
 }
 
 function splitTitles(titles: string): string[] {

@@ -1,5 +1,6 @@
-import { outbox, syncState } from '../src/db/schema';
 import type { Store } from '../src/db/store';
+import { getPendingCount } from '../src/db/sync/outbox-queries';
+import { getSyncState } from '../src/db/sync/sync-state';
 import type { RuntimeLoader } from '../src/platform/runtime-loader';
 import { applySeed } from './seed';
 import type { Seed } from './seed-types';
@@ -18,7 +19,6 @@ export function exposeTestHooks(loadRuntime: RuntimeLoader): void {
   window.isSynced = async () => isSynced((await loadRuntime()).store);
 }
 
-function isSynced({ database }: Store): boolean {
-  const hasPendingChange = database.select().from(outbox).limit(1).all().length > 0;
-  return !hasPendingChange && Boolean(database.select().from(syncState).get()?.lastPulledAt);
+function isSynced(store: Store): boolean {
+  return getPendingCount(store) === 0 && getSyncState(store).lastPulledAt !== null;
 }

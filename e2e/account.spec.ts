@@ -141,7 +141,7 @@ test('account deletion leaves nothing on the device, on the server or with membe
   await owner.seed({ templates: [{ name: 'Travel', items: ['Passport'] }] });
   await selectListMenuAction(page, 'Reminders');
   await page.getByRole('switch', { name: 'Remind me' }).click();
-  await expect.poll(() => owner.getStorageJson('dev.notifications')).toHaveProperty('0.listId');
+  await expect.poll(() => owner.getNotifications()).toHaveProperty('0.listId');
   await owner.launch();
   await linkEmail(page, mailbox, address);
   const { userId, refreshToken } = await owner.getTokens();
@@ -160,7 +160,7 @@ test('account deletion leaves nothing on the device, on the server or with membe
 
   await expect(getVisibleText(page, 'Your account and data were deleted')).toBeVisible();
   await expect(getVisibleText(page, 'No lists yet')).toBeVisible();
-  await expect.poll(() => owner.getStorageJson('dev.notifications')).toEqual([]);
+  await expect.poll(() => owner.getNotifications()).toEqual([]);
   expect(await findStoredTexts()).toEqual([]);
   expect(await sql`select id from users where id = ${userId} or email = ${address}`).toEqual([]);
   await expect(getVisibleText(member.page, 'No lists yet')).toBeVisible();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { HOUR_MS } from '../src/domain/time';
+import { HOUR_MS, MINUTE_MS } from '../src/domain/time';
 import {
   addItems,
   createList,
@@ -51,9 +51,9 @@ test.describe('in a new list', () => {
     await addItems(page, ['Stir the dough every hour']);
     await getItem(page, 'Stir the dough').click();
 
-    await device.advanceClock((35 / 60) * HOUR_MS);
+    await device.advanceClock(35 * MINUTE_MS);
     await expect(getVisibleText(page, 'Next back in 25 min')).toBeVisible();
-    await device.advanceClock((25 / 60) * HOUR_MS);
+    await device.advanceClock(25 * MINUTE_MS);
 
     await expectActiveTitles(page, ['Stir the dough']);
   });

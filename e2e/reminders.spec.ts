@@ -1,3 +1,4 @@
+import { STORAGE_KEYS } from '../dev/storage-keys';
 import {
   expect,
   expectAccessible,
@@ -21,11 +22,6 @@ import { emulateScreen, emulateTextScale, REGULAR_SCREEN, SMALL_SCREEN } from '.
 
 const SEED = { lists: [{ name: 'Weekly shop', items: ['Milk', 'Eggs'] }] };
 
-async function getNotifications(device) {
-  const notifications = (await device.getStorageJson('dev.notifications')) ?? [];
-  return notifications.sort((first, second) => first.weekday - second.weekday);
-}
-
 test.beforeEach(({ device }) => device.seed(SEED));
 
 test('acceptance 9: Monday and Wednesday at 08:00 schedule two notifications', async ({
@@ -38,7 +34,7 @@ test('acceptance 9: Monday and Wednesday at 08:00 schedule two notifications', a
   await selectTime(page, '08:00');
 
   await expect
-    .poll(() => getNotifications(device))
+    .poll(() => device.getNotifications())
     .toMatchObject([
       { weekday: 1, time: '08:00', text: 'Weekly shop: 2 open items' },
       { weekday: 3, time: '08:00', text: 'Weekly shop: 2 open items' },
@@ -50,13 +46,13 @@ test('acceptance 9: a denied permission shows the banner and schedules nothing',
   device,
   page,
 }) => {
-  await device.setStorageItem('dev.notificationPermission', 'denied');
+  await device.setNotificationPermission('denied');
   await enableReminder(page, 'Weekly shop');
 
   await selectWeekdays(page, ['Monday', 'Wednesday']);
 
   await expect(page.getByRole('alert')).toContainText('Notifications are off');
-  expect(await getNotifications(device)).toEqual([]);
+  expect(await device.getNotifications()).toEqual([]);
   await expectAccessible(page);
 });
 
@@ -64,15 +60,15 @@ test('returning from the settings with permission schedules without another tap'
   device,
   page,
 }) => {
-  await device.setStorageItem('dev.notificationPermission', 'denied');
+  await device.setNotificationPermission('denied');
   await enableReminder(page, 'Weekly shop');
   await getButton(page, 'Open settings').click();
   await device.moveToBackground();
 
-  await device.setStorageItem('dev.notificationPermission', 'granted');
+  await device.setNotificationPermission('granted');
   await device.moveToForeground();
 
-  await expect.poll(() => getNotifications(device)).toHaveLength(7);
+  await expect.poll(() => device.getNotifications()).toHaveLength(7);
   await expect(getVisibleText(page, 'Notifications are off')).toBeHidden();
 });
 
@@ -85,13 +81,13 @@ test('an offline completion updates the count', async ({ device, page }) => {
   await getItem(page, 'Milk').click();
 
   await expect
-    .poll(() => getNotifications(device))
+    .poll(() => device.getNotifications())
     .toMatchObject([{ text: 'Weekly shop: 1 open item' }]);
 });
 
 test('deleting the list cancels its notifications', async ({ device, page }) => {
   await enableReminder(page, 'Weekly shop');
-  await expect.poll(() => getNotifications(device)).toHaveLength(7);
+  await expect.poll(() => device.getNotifications()).toHaveLength(7);
   await goBack(page);
 
   await selectListMenuAction(page, 'Edit list');
@@ -101,7 +97,7 @@ test('deleting the list cancels its notifications', async ({ device, page }) => 
     .last()
     .click();
 
-  await expect.poll(() => getNotifications(device)).toEqual([]);
+  await expect.poll(() => device.getNotifications()).toEqual([]);
 });
 
 test('the list card shows the reminder after a relaunch', async ({ device, page }) => {
@@ -127,10 +123,10 @@ test('Settings lists the reminder and opens it', async ({ page }) => {
 
 test('a notification tap opens its list on a cold start', async ({ device, page }) => {
   await enableReminder(page, 'Weekly shop');
-  await expect.poll(() => getNotifications(device)).toHaveLength(7);
-  const [{ listId }] = await getNotifications(device);
+  await expect.poll(() => device.getNotifications()).toHaveLength(7);
+  const [{ listId }] = await device.getNotifications();
 
-  await device.setStorageItem('dev.tappedListId', listId);
+  await device.setStorageItem(STORAGE_KEYS.tappedListId, listId);
   await device.launch();
 
   await expectActiveTitles(page, ['Milk', 'Eggs']);
@@ -164,7 +160,7 @@ for (const screen of [REGULAR_SCREEN, SMALL_SCREEN]) {
   });
 
   test(`nothing is clipped at 200% text and a width of ${width}`, async ({ device, page }) => {
-    await device.setStorageItem('dev.notificationPermission', 'denied');
+    await device.setNotificationPermission('denied');
     await emulateScreen(page, screen);
     await enableReminder(page, 'Weekly shop');
     await expect(getButton(page, 'Open settings')).toBeVisible();

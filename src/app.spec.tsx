@@ -77,7 +77,7 @@ describe('recovery', () => {
   });
 });
 
-describe('a list that goes away', () => {
+describe('a list that is removed', () => {
   async function deleteOnOtherDevice({ owner, member, listId }) {
     await act(async () => {
       deleteList(owner.store, listId);

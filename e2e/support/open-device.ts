@@ -15,7 +15,6 @@ export interface DeviceOptions {
   /** For measurements and gesture velocity, which the emulated clock distorts. */
   hasRealClock?: boolean;
   locale?: string;
-  timezoneId?: string;
   /** The initial contents of `localStorage`. */
   storage?: Record<string, string>;
   /** The deep link of the first launch. */
@@ -49,7 +48,7 @@ export async function openDevice(
     hasTouch: true,
     isMobile: true,
     locale: options.locale ?? 'en-GB',
-    timezoneId: options.timezoneId ?? 'Europe/London',
+    timezoneId: 'Europe/London',
     permissions: ['clipboard-read', 'clipboard-write'],
     storageState: {
       cookies: [],

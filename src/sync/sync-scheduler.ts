@@ -102,7 +102,7 @@ export class SyncScheduler {
     if (services.isConnected.get()) {
       void engine.retryNow();
     } else {
-      // A request on the lost network would hold up the next cycle until its timeout.
+      // A request on the lost network would delay the next cycle until its timeout.
       transport.abortRequests();
     }
     this.updateSocket();

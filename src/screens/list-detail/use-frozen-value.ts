@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 export interface FreezeControls {
   /** Keeps the displayed value until `unfreeze` is called, or `durationMs` has passed. */
@@ -24,7 +24,8 @@ export function useFrozenValue<Value extends object>(value: Value): [Value, Free
         clearTimeout(timer.current);
         setFrozenValue(latestDisplayedValue.current);
         if (durationMs !== undefined) {
-          timer.current = setTimeout(() => setFrozenValue(null), durationMs);
+          // A transition renders in slices, so that the next tap is not delayed.
+          timer.current = setTimeout(() => startTransition(() => setFrozenValue(null)), durationMs);
         }
       },
       unfreeze() {

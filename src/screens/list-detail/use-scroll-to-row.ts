@@ -24,9 +24,9 @@ export function useScrollToRow(rowIds: string[]) {
   useEffect(scrollToTarget, [scrollToTarget]);
 
   useEffect(() => {
-    const timer = target ? setTimeout(() => setTarget(null), SETTLE_DURATION_MS) : undefined;
+    const timer = index === -1 ? undefined : setTimeout(() => setTarget(null), SETTLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [target]);
+  }, [target, index]);
 
   return { listRef, scrollToRow: (rowId: string) => setTarget({ rowId }), scrollToTarget };
 }

@@ -13,7 +13,8 @@ export function AppProviders({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
+        {/* Preloading focuses a hidden input, which can flash the iOS keyboard at launch. */}
+        <KeyboardProvider preload={false}>
           <ThemeProvider>
             <SystemAppearance />
             {children}

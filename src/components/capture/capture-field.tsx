@@ -6,7 +6,7 @@ import { MAX_TITLE_LENGTH } from '../../domain/limits';
 import { parseQuickAdd } from '../../domain/quick-add';
 import { formatRecurrence } from '../../domain/recurrence-text';
 import { countCodePoints } from '../../domain/text';
-import { radius, size, spacing } from '../../theme/metrics';
+import { MAX_FONT_SCALE, radius, size, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { typography } from '../../theme/typography';
 import { ChipButton } from '../chip';
@@ -82,6 +82,7 @@ export function CaptureField({
           onSubmitEditing={(event) => capture.handleSubmitText(event.nativeEvent.text)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           selectionColor={colors.textSelection}

@@ -86,6 +86,7 @@ export function ItemList({ listId, ref }: ItemListProps) {
       windowSize={getWindowSize(drag ? Math.abs(drag.to - drag.from) : 0)}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       onContentSizeChange={scrollToTarget}
       style={listStyle}
       contentContainerStyle={contentStyle}

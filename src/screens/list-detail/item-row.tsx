@@ -26,7 +26,7 @@ interface DraggableItemRowProps {
 }
 
 /** The drag handler changes with the row's index, so it is read here, outside the memoized row. */
-export function DraggableItemRow(props: DraggableItemRowProps) {
+export const DraggableItemRow = memo(function DraggableItemRow(props: DraggableItemRowProps) {
   const drag = useReorderableDrag();
   const latestDrag = useRef(drag);
   useLayoutEffect(() => {
@@ -34,7 +34,7 @@ export function DraggableItemRow(props: DraggableItemRowProps) {
   });
   const startDrag = useCallback(() => latestDrag.current(), []);
   return <ItemRow {...props} onDragStart={startDrag} />;
-}
+});
 
 const ItemRow = memo(function ItemRow({
   itemId,
@@ -51,6 +51,8 @@ const ItemRow = memo(function ItemRow({
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      // A closed row leaves a swipe to the right to the back gesture of iOS.
+      dragOffsetFromLeftEdge={isSwiped ? undefined : Number.MAX_SAFE_INTEGER}
       renderRightActions={() => (
         <View style={styles.deleteSlot}>
           {isSwiped && <DeleteButton onPress={() => actions.deleteItem(row.item)} />}

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 6 },
   // The indicator moves below the titles when both do not fit on one line.
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  titles: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 1, paddingTop: 1 },
+  titles: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start', gap: 1, paddingTop: 1 },
   name: { maxWidth: '100%' },
   indicator: { maxWidth: '100%', paddingTop: 4 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

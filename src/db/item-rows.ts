@@ -16,7 +16,7 @@ const selectItem = defineStatement((database) =>
     .prepare(),
 );
 
-const upsertItem = defineStatement((database) =>
+const upsertItemStatement = defineStatement((database) =>
   database
     .insert(items)
     .values({
@@ -47,7 +47,7 @@ const upsertItem = defineStatement((database) =>
     .prepare(),
 );
 
-const deleteItem = defineStatement((database) =>
+const deleteItemStatement = defineStatement((database) =>
   database
     .delete(items)
     .where(eq(items.id, sql.placeholder('id')))
@@ -68,7 +68,7 @@ export function readItemRow(store: Store, itemId: string): Item | undefined {
 }
 
 export function writeItemRow(store: Store, item: Item): void {
-  upsertItem(store.database).run({
+  upsertItemStatement(store.database).run({
     ...item,
     searchKey: toSearchKey(item.title),
     recurrenceValue: item.recurrence?.value ?? null,
@@ -78,7 +78,7 @@ export function writeItemRow(store: Store, item: Item): void {
 }
 
 export function deleteItemRow(store: Store, itemId: string): void {
-  for (const { listId } of deleteItem(store.database).all({ id: itemId })) {
+  for (const { listId } of deleteItemStatement(store.database).all({ id: itemId })) {
     store.markChanged(getItemTopic(itemId), getListTopic(listId));
   }
 }

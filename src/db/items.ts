@@ -143,7 +143,7 @@ function recordReopening(store: Store, item: Item): void {
   updateItem(store, item.id, { doneAt: null }, Math.max(store.getTime(), item.doneAt ?? 0));
 }
 
-function toItemFields({ title, note, position, recurrence, doneAt }: Item): ItemFields {
+export function toItemFields({ title, note, position, recurrence, doneAt }: Item): ItemFields {
   const doneAtText = doneAt === null ? null : new Date(doneAt).toISOString();
   return { title, note, position, recurrence, doneAt: doneAtText };
 }

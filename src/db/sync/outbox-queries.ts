@@ -5,9 +5,9 @@ import { defineStatement } from '../database';
 import { outbox } from '../schema';
 import type { Store } from '../store';
 
-export const MAX_BATCH_CHANGE_COUNT = 100;
+const MAX_BATCH_CHANGE_COUNT = 100;
 /** Far below the server's 8 MB limit, so that a batch uploads within the timeout on a weak signal. */
-export const MAX_BATCH_BYTE_COUNT = 256_000;
+const MAX_BATCH_BYTE_COUNT = 256_000;
 
 export interface OutboxEntry {
   sequence: number;

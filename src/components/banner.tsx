@@ -59,6 +59,10 @@ export function Banner({ icon, title, message, tone = 'accent', action }: Banner
   );
 }
 
+export function ErrorBanner(props: Omit<BannerProps, 'icon' | 'tone'>) {
+  return <Banner {...props} tone="error" icon="alert-circle-outline" />;
+}
+
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.card },
   content: {

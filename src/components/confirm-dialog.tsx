@@ -1,10 +1,11 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationMs, radius, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
-import { Banner } from './banner';
+import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { Overlay } from './overlay';
 import { OverlayTitle } from './overlay-title';
@@ -12,6 +13,8 @@ import { Text } from './text';
 
 const ENTERING = FadeIn.duration(durationMs.short);
 const EXITING = FadeOut.duration(durationMs.short);
+
+const PADDING = 24;
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -45,6 +48,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
   if (!isVisible) {
     return null;
   }
@@ -52,6 +56,13 @@ export function ConfirmDialog({
   function dismissIfAllowed() {
     if (!isLoading && !isAnswerRequired) {
       onDismiss();
+    }
+  }
+
+  // With large text, the error would otherwise appear below the visible part of the message.
+  function scrollToError() {
+    if (errorMessage !== undefined) {
+      scrollRef.current?.scrollToEnd({ animated: false });
     }
   }
 
@@ -63,27 +74,34 @@ export function ConfirmDialog({
           exiting={EXITING}
           style={[styles.dialog, { backgroundColor: colors.surface }]}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            alwaysBounceVertical={false}
+            onContentSizeChange={scrollToError}
+            contentContainerStyle={styles.content}
+          >
             <OverlayTitle title={title} />
             <Text color="onSurfaceVariant">{message}</Text>
             {errorMessage !== undefined && (
-              <Banner tone="error" icon="alert-circle-outline" message={errorMessage} />
+              <View style={styles.error}>
+                <ErrorBanner message={errorMessage} />
+              </View>
             )}
-            <View style={styles.actions}>
-              <Button
-                label={confirmLabel}
-                isDestructive={isDestructive}
-                isLoading={isLoading}
-                onPress={() => onConfirm()}
-              />
-              <Button
-                label={cancelLabel}
-                variant="neutral"
-                isDisabled={isLoading}
-                onPress={() => onDismiss()}
-              />
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              isDestructive={isDestructive}
+              isLoading={isLoading}
+              onPress={() => onConfirm()}
+            />
+            <Button
+              label={cancelLabel}
+              variant="neutral"
+              isDisabled={isLoading}
+              onPress={() => onDismiss()}
+            />
+          </View>
         </Animated.View>
       </View>
     </Overlay>
@@ -105,6 +123,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     overflow: 'hidden',
   },
-  content: { gap: spacing.controlGap, padding: 24 },
-  actions: { gap: spacing.controlGap, marginTop: spacing.formGap },
+  content: { gap: spacing.controlGap, padding: PADDING, paddingBottom: 4 },
+  error: { marginTop: spacing.controlGap },
+  actions: { gap: spacing.controlGap, padding: PADDING, paddingTop: spacing.margin },
 });

@@ -15,7 +15,7 @@ const ROWS = [
 const COMPACT_WINDOW_HEIGHT = 640;
 
 interface ListIllustrationProps {
-  /** How many of the three rows are ticked. */
+  /** How many of the three rows are checked. */
   checkedCount?: number;
   /** Drawn at the end of the last row. */
   icon?: IconName;

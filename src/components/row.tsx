@@ -40,11 +40,11 @@ export function Row({
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'onSurfaceVariant'} />}
       {leading}
       <View style={styles.text}>
-        <Text variant="row" color={isDestructive ? 'error' : 'onSurface'}>
+        <Text variant="row" color={isDestructive ? 'error' : 'onSurface'} style={styles.line}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="secondary" color="onSurfaceVariant">
+          <Text variant="secondary" color="onSurfaceVariant" style={styles.line}>
             {subtitle}
           </Text>
         )}
@@ -83,5 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.margin,
     paddingVertical: 11,
   },
-  text: { flex: 1, gap: 1 },
+  // `alignItems` keeps a right-to-left title above its subtitle, not at the opposite edge.
+  text: { flex: 1, alignItems: 'flex-start', gap: 1 },
+  line: { maxWidth: '100%' },
 });

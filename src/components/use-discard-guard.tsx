@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-import { ConfirmDialog } from './confirm-dialog';
+import { DiscardDialog } from './discard-dialog';
 
 /**
  * Asks before the user leaves a screen that has unsaved edits. Render `discardDialog`, and call
@@ -26,14 +26,9 @@ export function useDiscardGuard(hasEdits: boolean) {
   }, []);
 
   const discardDialog = blockedAction && (
-    <ConfirmDialog
+    <DiscardDialog
       isVisible
-      title="Discard changes?"
-      message="They haven’t been saved yet."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={() => {
+      onDiscard={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
       }}

@@ -11,6 +11,7 @@ export function ReminderCapacityBanner() {
   }
   return (
     <Banner
+      tone="neutral"
       icon="information-outline"
       title={`${capacity} of ${capacity + omittedCount} reminders are set`}
       message="That’s all this phone can hold. Every list gets its next one. Open Tickback every few days to set the rest."

@@ -1,6 +1,6 @@
 import { useRuntime } from '../../providers/runtime-context';
 import { useIsPermissionMissing, useReminderStatus } from '../../providers/use-reminders';
-import { Banner } from '../banner';
+import { Banner, ErrorBanner } from '../banner';
 
 /** Reports a missing permission or a failed update, with its remedy. Otherwise renders nothing. */
 export function ReminderStatusBanner() {
@@ -33,9 +33,7 @@ export function ReminderStatusBanner() {
   }
   if (lastError !== null) {
     return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
+      <ErrorBanner
         title="Couldn’t update your reminders"
         message="Your choices are saved, and Tickback will keep trying."
         action={{ label: 'Try again', onPress: () => reminders.reconcile() }}

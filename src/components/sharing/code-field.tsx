@@ -27,7 +27,10 @@ interface CodeFieldProps extends Pick<TextInputProps, 'autoFocus' | 'autoComplet
   onSubmit(): void;
 }
 
-/** One nearly transparent input covers the cells, so keyboards, paste and screen readers just work. */
+/**
+ * One nearly transparent input covers the cells, so keyboards, paste and screen readers need no
+ * special handling.
+ */
 export function CodeField({
   label,
   code,

@@ -12,7 +12,7 @@ export function buildFailureTexts(goal: string) {
     rateLimited: { title: 'Too many attempts', message: 'Wait a while and try again.' },
     needsReconnect: {
       title: 'This phone is signed out',
-      message: 'Choose Reconnect on the Lists tab, then try again.',
+      message: 'Choose “Reconnect” on the Lists tab, then try again.',
     },
     failed: { title: `Couldn’t ${goal}`, message: 'Try again in a moment.' },
   } satisfies Record<ActionFailure['status'], FailureText>;

@@ -49,7 +49,7 @@ export function OptionalNameField({ state }: { state: ReturnType<typeof useOptio
       />
       {state.errorMessage === undefined && (
         <Text variant="secondary" color="onSurfaceVariant" style={styles.hint}>
-          So that others can tell who you are.
+          Shown to people you share with
         </Text>
       )}
     </View>

@@ -13,7 +13,7 @@ const SYNC_ERROR_MESSAGES: Record<SyncError, string> = {
   rateLimited: 'The server is busy. Your changes are safe, and Tickback will try again.',
   server: 'The server has a problem. Your changes are safe, and Tickback will try again.',
   session: 'This phone was signed out. Reconnect to sync again.',
-  storage: 'Couldn’t use this phone’s storage. Free up some space and try again.',
+  storage: 'Couldn’t save on this phone. Free up some storage and try again.',
 };
 
 /** Returns null when sync is working. */

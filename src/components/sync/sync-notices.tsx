@@ -10,7 +10,7 @@ import { showToast } from '../toast';
 import { tryWrite } from '../try-write';
 import { describeListRemovals, describeLostText } from './sync-messages';
 
-/** Tells the user what a sync took away. Notices from the background wait for the foreground. */
+/** Reports which lists and edits a sync removed. In the background, notices are deferred. */
 export function SyncNotices() {
   useListRemovalToast();
   return <LostTextDialog />;

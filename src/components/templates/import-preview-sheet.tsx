@@ -9,7 +9,7 @@ import type { Template } from '../../domain/template';
 import { useStore } from '../../providers/runtime-context';
 import { useQuery } from '../../providers/use-query';
 import { spacing } from '../../theme/metrics';
-import { Banner } from '../banner';
+import { ErrorBanner } from '../banner';
 import { Button } from '../button';
 import { Divider } from '../card';
 import { Sheet } from '../sheet';
@@ -78,11 +78,9 @@ function ItemSelectionSheet({
 
   const footer = (
     <>
-      {limitMessage !== null && (
-        <Banner tone="error" icon="alert-circle-outline" message={limitMessage} />
-      )}
+      {limitMessage !== null && <ErrorBanner message={limitMessage} />}
       <View style={styles.actions}>
-        <Button label="Back" variant="tonal" onPress={onBack} />
+        <Button label="Back" variant="neutral" onPress={onBack} />
         <Button
           label={selectedCount === 0 ? 'Add items' : `Add ${formatCount(selectedCount, 'item')}`}
           isDisabled={selectedCount === 0 || limitMessage !== null}

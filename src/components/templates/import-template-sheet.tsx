@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { useStore } from '../../providers/runtime-context';
-import { Banner } from '../banner';
+import { ErrorBanner } from '../banner';
 import { ImportPreviewSheet } from './import-preview-sheet';
 import { importWithUndo } from './import-with-undo';
 import { TemplateImportCard } from './template-import-card';
@@ -45,11 +45,7 @@ function ImportSteps({ listId, onDismiss }: Omit<ImportTemplateSheetProps, 'isVi
     <TemplatePickerSheet
       title="Import template"
       subtitle="Tap one to add all of its items."
-      footer={
-        limitMessage !== null && (
-          <Banner tone="error" icon="alert-circle-outline" message={limitMessage} />
-        )
-      }
+      footer={limitMessage !== null && <ErrorBanner message={limitMessage} />}
       renderItem={({ item }) => (
         <TemplateImportCard templateId={item} onImport={importWhole} onPreview={setPreviewedId} />
       )}

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import {
   getTemplate,
   getUniqueTemplateName,
@@ -63,7 +65,7 @@ export function NameConflictSheet({
         {`Replace its items with this list’s, or keep both and save the new one as ${quoteText(uniqueName)}.`}
       </Text>
       {summary && (
-        <Card>
+        <Card style={styles.card}>
           <TemplateOverview summary={summary} isCompact />
         </Card>
       )}
@@ -73,3 +75,5 @@ export function NameConflictSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ card: { marginVertical: 4 } });

@@ -14,9 +14,9 @@ import type { TemplateHeader } from '../../domain/template';
 import { useStore } from '../../providers/runtime-context';
 import { useList } from '../../providers/use-list';
 import { useQuery } from '../../providers/use-query';
-import { Banner } from '../banner';
+import { Banner, ErrorBanner } from '../banner';
 import { Button } from '../button';
-import { ConfirmDialog } from '../confirm-dialog';
+import { DiscardDialog } from '../discard-dialog';
 import { Sheet } from '../sheet';
 import { FormTextField } from '../text-field';
 import { showToast } from '../toast';
@@ -56,9 +56,7 @@ function SaveSteps({ listId, onDismiss }: Omit<SaveAsTemplateSheetProps, 'isVisi
           message="Add some items first, then save them as a template."
         />
       ) : (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
+        <ErrorBanner
           title={`This list has ${itemCount} items`}
           message={`A template holds ${MAX_TEMPLATE_ITEM_COUNT}, and done items count too. Delete at least ${itemCount - MAX_TEMPLATE_ITEM_COUNT}, then try again.`}
         />
@@ -137,14 +135,11 @@ function NameSheet({ list, itemCount, onDismiss }: NameSheetProps) {
           onSubmitEditing={() => void submit()}
         />
       </Sheet>
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isDiscardDialogVisible}
         title="Discard this template?"
-        message="It has not been saved yet."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onDismiss}
+        message="It hasn’t been saved yet."
+        onDiscard={onDismiss}
         onDismiss={() => setIsDiscardDialogVisible(false)}
       />
     </>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { quoteText } from '../../domain/format';
 import { useMatchingTemplateIds } from '../../providers/use-templates';
 import { spacing } from '../../theme/metrics';
-import { Text } from '../text';
+import { CompactEmptyState } from '../compact-empty-state';
 import { TemplateSearchField } from './template-search-field';
 
 export const MIN_SEARCHABLE_TEMPLATE_COUNT = 8;
@@ -44,18 +44,14 @@ function getKey(templateId: string): string {
 
 function NoMatches({ query }: { query: string }) {
   return (
-    <View style={styles.noMatches}>
-      <Text variant="title" isCentered>
-        No matches
-      </Text>
-      <Text variant="detail" color="onSurfaceVariant" isCentered>
-        {`No template has ${quoteText(query.trim(), 30)} in its name or items. Try another word.`}
-      </Text>
-    </View>
+    <CompactEmptyState
+      icon="magnify"
+      title="No matches"
+      message={`No template has ${quoteText(query.trim(), 30)} in its name or items. Try another word.`}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.cardGap, paddingHorizontal: spacing.margin },
-  noMatches: { gap: 4, padding: 32 },
 });

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ListRenderItem } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ListRenderItem } from 'react-native';
 
 import { getTemplateIdsByLastUse } from '../../db/template-summaries';
 import { useQuery } from '../../providers/use-query';
 import { spacing } from '../../theme/metrics';
+import { CompactEmptyState } from '../compact-empty-state';
 import { Sheet } from '../sheet';
-import { Text } from '../text';
-import { Tile } from '../tile';
 import { MIN_SEARCHABLE_TEMPLATE_COUNT, TemplateList } from './template-list';
 
 interface TemplatePickerSheetProps {
@@ -51,20 +50,14 @@ export function TemplatePickerSheet({
 
 function NoTemplates() {
   return (
-    <View style={styles.empty}>
-      <Tile icon="content-copy" size={64} />
-      <Text variant="title" isCentered style={styles.emptyTitle}>
-        No templates yet
-      </Text>
-      <Text variant="detail" color="onSurfaceVariant" isCentered>
-        Choose “Save as template” in the menu of any list, and it will be here to import.
-      </Text>
-    </View>
+    <CompactEmptyState
+      icon="content-copy"
+      title="No templates yet"
+      message="Choose “Save as template” in the menu of any list, and it will be here to import."
+    />
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.controlGap, paddingBottom: 4 },
-  empty: { alignItems: 'center', gap: 4, paddingHorizontal: 24, paddingVertical: spacing.margin },
-  emptyTitle: { marginTop: spacing.controlGap },
 });

@@ -50,7 +50,7 @@ export function ListField({ listId, onChange }: ListFieldProps) {
                 role="radio"
                 aria-checked={list.id === listId}
                 title={list.name}
-                leading={<Tile name={list.name} size={36} />}
+                leading={<Tile name={list.name} size={40} />}
                 trailing={list.id === listId && <Icon name="check" color="primary" />}
                 onPress={() => selectList(list.id)}
               />

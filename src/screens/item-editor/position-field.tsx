@@ -1,13 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Divider } from '../../components/card';
-import { IconButton } from '../../components/icon-button';
-import { Row } from '../../components/row';
+import { PositionRow } from '../../components/position-row';
 import { getActiveItemIds } from '../../db/item-queries';
 import { getListTopic } from '../../db/topics';
 import type { Item } from '../../domain/item';
 import { useQuery } from '../../providers/use-query';
-import { spacing } from '../../theme/metrics';
 
 interface PositionFieldProps {
   item: Item;
@@ -23,41 +19,16 @@ export function PositionField({ item, index, onChange }: PositionFieldProps) {
   if (savedIndex === -1 || activeIds.length === 1) {
     return null;
   }
-  const lastIndex = activeIds.length - 1;
-  const shownIndex = Math.min(index ?? savedIndex, lastIndex);
+  const shownIndex = Math.min(index ?? savedIndex, activeIds.length - 1);
   const moveTo = (newIndex: number) => onChange(newIndex === savedIndex ? null : newIndex);
   return (
     <>
       <Divider />
-      <Row
-        icon="swap-vertical"
-        title="Position"
-        subtitle={`${shownIndex + 1} of ${activeIds.length}`}
-        trailing={
-          <View style={styles.buttons}>
-            <IconButton
-              icon="arrow-up"
-              label="Move up"
-              color="onSurface"
-              background="surfaceVariant"
-              isDisabled={shownIndex === 0}
-              onPress={() => moveTo(shownIndex - 1)}
-            />
-            <IconButton
-              icon="arrow-down"
-              label="Move down"
-              color="onSurface"
-              background="surfaceVariant"
-              isDisabled={shownIndex === lastIndex}
-              onPress={() => moveTo(shownIndex + 1)}
-            />
-          </View>
-        }
+      <PositionRow
+        index={shownIndex}
+        itemCount={activeIds.length}
+        onMove={(offset) => moveTo(shownIndex + offset)}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.controlGap, marginVertical: -2 },
-});

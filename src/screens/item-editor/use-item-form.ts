@@ -43,7 +43,7 @@ export function useItemForm(original: Item) {
   });
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
 
-  function close() {
+  function closeEditor() {
     setIsClosing(true);
     allowLeaving();
     navigation.goBack();
@@ -62,11 +62,11 @@ export function useItemForm(original: Item) {
       (itemId) => {
         if (targetList && itemId !== undefined) {
           const moveBack = () => moveItemToList(store, itemId, original.listId, original.position);
-          showToast(`Moved ${quoteText(edit.title)} to ${targetList.name}`, {
+          showToast(`Moved ${quoteText(edit.title)} to ${quoteText(targetList.name)}`, {
             onUndo: () => tryWrite(moveBack),
           });
         }
-        close();
+        closeEditor();
       },
     );
   }
@@ -74,7 +74,7 @@ export function useItemForm(original: Item) {
   function deleteItem() {
     const item = getItem(store, original.id);
     if (item && deleteWithUndo(store, item.listId, [item])) {
-      close();
+      closeEditor();
     }
   }
 

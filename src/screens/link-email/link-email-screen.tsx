@@ -32,7 +32,7 @@ export function LinkEmailScreen({ route, navigation }: ScreenProps<'LinkEmail'>)
     setIsEnteringCode(false);
   }
 
-  function finish() {
+  function closeScreen() {
     if (confirmation?.outcome === 'linked') {
       navigation.goBack();
     } else {
@@ -45,7 +45,7 @@ export function LinkEmailScreen({ route, navigation }: ScreenProps<'LinkEmail'>)
       {confirmation !== null ? (
         <SuccessStep
           {...describeOutcome(confirmation.outcome, purpose, confirmation.email)}
-          onDone={finish}
+          onDone={closeScreen}
         />
       ) : isEnteringCode || linkedCode !== '' ? (
         <CodeStep

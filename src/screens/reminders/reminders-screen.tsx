@@ -25,14 +25,14 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>) {
   const list = useList(listId);
   const reminder = useReminder(listId);
 
-  function enable() {
+  function turnReminderOn() {
     tryWrite(
       () => enableReminder(store, listId, services.notifier.capacity),
       () => reminders.requestPermission(),
     );
   }
 
-  function update(fields: Partial<Reminder>) {
+  function saveReminder(fields: Partial<Reminder>) {
     tryWrite(
       () => updateReminder(store, listId, fields),
       () => reminders.reconcile(),
@@ -51,7 +51,7 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>) {
             title="Remind me"
             subtitle="Only on this phone"
             isOn={reminder.isEnabled}
-            onChange={(isOn) => (isOn ? enable() : update({ isEnabled: false }))}
+            onChange={(isOn) => (isOn ? turnReminderOn() : saveReminder({ isEnabled: false }))}
           />
         </Card>
         {reminder.isEnabled ? (
@@ -59,9 +59,9 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>) {
             <ReminderStatusBanner />
             <WeekdayCard
               weekdays={reminder.weekdays}
-              onChange={(weekdays) => update({ weekdays })}
+              onChange={(weekdays) => saveReminder({ weekdays })}
             />
-            <TimeCard schedule={reminder} onChange={(time) => update({ time })} />
+            <TimeCard schedule={reminder} onChange={(time) => saveReminder({ time })} />
             <ReminderCapacityBanner />
             <SectionHeader title="Preview" />
             <NotificationPreview list={list} time={reminder.time} />

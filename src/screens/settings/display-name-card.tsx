@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
-import { ConfirmDialog } from '../../components/confirm-dialog';
+import { DiscardDialog } from '../../components/discard-dialog';
 import { Icon } from '../../components/icon';
 import { Row } from '../../components/row';
 import { Sheet } from '../../components/sheet';
@@ -84,14 +84,11 @@ function DisplayNameSheet({ displayName, onClose }: { displayName: string; onClo
           onSubmitEditing={() => void submit()}
         />
       </Sheet>
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
         title="Discard this name?"
-        message="It has not been saved yet."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
+        message="It hasn’t been saved yet."
+        onDiscard={onClose}
         onDismiss={() => setIsConfirmingDiscard(false)}
       />
     </>

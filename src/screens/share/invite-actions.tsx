@@ -78,6 +78,7 @@ function RevokeDialog({ listId, onClose }: { listId: string; onClose(): void }) 
       title="Revoke this code?"
       message="The code and its link will stop working. Everyone who already joined stays."
       confirmLabel="Revoke"
+      isDestructive
       isLoading={isRunning}
       errorMessage={formatFailure(failure, INVITE_FAILURE_TEXTS)}
       onConfirm={() => void run(() => sharing.createInvite(listId), finishRevoking)}

@@ -40,6 +40,7 @@ function ShareContent({ list }: { list: List }) {
       {members.length >= MAX_MEMBER_COUNT && (
         <Banner
           icon="account-group-outline"
+          tone="neutral"
           title="This list is full"
           message="Nobody else can join until a member leaves or is removed."
         />

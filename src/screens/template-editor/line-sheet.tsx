@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/button';
-import { ConfirmDialog } from '../../components/confirm-dialog';
+import { Card } from '../../components/card';
+import { DiscardDialog } from '../../components/discard-dialog';
+import { PositionRow } from '../../components/position-row';
 import { RecurrenceFields } from '../../components/recurrence/recurrence-fields';
 import { Sheet } from '../../components/sheet';
 import { FormTextField } from '../../components/text-field';
@@ -13,7 +14,6 @@ import { titleSchema } from '../../domain/field-schemas';
 import { MAX_TITLE_LENGTH } from '../../domain/limits';
 import { recurrenceDraftSchema, toRecurrenceDraft } from '../../domain/recurrence-draft';
 import type { TemplateItem } from '../../domain/template';
-import { spacing } from '../../theme/metrics';
 
 const formSchema = z.object({ title: titleSchema, recurrence: recurrenceDraftSchema });
 
@@ -45,7 +45,6 @@ export function LineSheet({ item, index, itemCount, onChange, onMove, onDismiss 
       <Sheet
         isVisible
         title="Edit line"
-        subtitle={`Line ${index + 1} of ${itemCount}`}
         footer={<Button label="Done" onPress={() => void handleSubmit(applyEdits)()} />}
         onDismiss={() => void handleSubmit(applyEdits, () => setIsDiscardDialogVisible(true))()}
       >
@@ -64,41 +63,21 @@ export function LineSheet({ item, index, itemCount, onChange, onMove, onDismiss 
           render={({ field }) => <RecurrenceFields value={field.value} onChange={field.onChange} />}
         />
         {itemCount > 1 && (
-          <View style={styles.moveButtons}>
-            <Button
-              label="Move up"
-              icon="arrow-up"
-              variant="text"
-              isDisabled={index === 0}
-              onPress={() => onMove(item, -1)}
-              style={styles.moveButton}
+          <Card>
+            <PositionRow
+              index={index}
+              itemCount={itemCount}
+              onMove={(offset) => onMove(item, offset)}
             />
-            <Button
-              label="Move down"
-              icon="arrow-down"
-              variant="text"
-              isDisabled={index === itemCount - 1}
-              onPress={() => onMove(item, 1)}
-              style={styles.moveButton}
-            />
-          </View>
+          </Card>
         )}
       </Sheet>
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isDiscardDialogVisible}
-        title="Discard changes?"
         message="The line can’t be saved like this."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onDismiss}
+        onDiscard={onDismiss}
         onDismiss={() => setIsDiscardDialogVisible(false)}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  moveButtons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.controlGap },
-  moveButton: { flexGrow: 1, paddingHorizontal: spacing.controlGap },
-});

@@ -251,7 +251,7 @@ describe('a change from another device while the editor is open', () => {
 
     await act(async () => deleteTemplate(store, templateId));
 
-    expect(screen.getByText('Deleted on another device')).toBeOnTheScreen();
+    expect(screen.getByText('Deleted on another phone')).toBeOnTheScreen();
   });
 
   it('saves the edits as a new template after a deletion', async () => {

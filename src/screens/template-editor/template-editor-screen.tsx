@@ -72,6 +72,10 @@ export function TemplateEditorScreen({ navigation, route }: ScreenProps<'Templat
   }
 
   function saveDraft({ name }: z.output<typeof formSchema>) {
+    // Validation is asynchronous, so a double tap on Save submits twice.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const original = { name: originalName, items: originalItems };
     const edited = { name, items: draft.getItems() };
     if (edited.items.length === 0) {
@@ -102,8 +106,9 @@ export function TemplateEditorScreen({ navigation, route }: ScreenProps<'Templat
       <View style={styles.fields}>
         {!isNew && !stored && (
           <Banner
-            icon="information-outline"
-            title="Deleted on another device"
+            tone="error"
+            icon="trash-can-outline"
+            title="Deleted on another phone"
             message="Save to keep your version."
           />
         )}
@@ -111,6 +116,7 @@ export function TemplateEditorScreen({ navigation, route }: ScreenProps<'Templat
           control={control}
           name="name"
           label="Template name"
+          placeholder="e.g. Travel"
           lengthLimit={MAX_TEMPLATE_NAME_LENGTH}
           autoFocus={isNew}
           returnKeyType="next"

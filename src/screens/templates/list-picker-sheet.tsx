@@ -1,6 +1,6 @@
 import { FlatList } from 'react-native';
 
-import { Banner } from '../../components/banner';
+import { ErrorBanner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { Row } from '../../components/row';
 import { Sheet } from '../../components/sheet';
@@ -52,11 +52,7 @@ export function ListPickerSheet({
       title="Import into…"
       subtitle={`Adds ${source}.`}
       hasOwnScrollView
-      footer={
-        limitMessage !== null && (
-          <Banner tone="error" icon="alert-circle-outline" message={limitMessage} />
-        )
-      }
+      footer={limitMessage !== null && <ErrorBanner message={limitMessage} />}
       onDismiss={onDismiss}
     >
       <FlatList data={lists} renderItem={({ item }) => <ListRow list={item} onPick={onPick} />} />
@@ -71,7 +67,9 @@ function ListRow({ list, onPick }: { list: List; onPick(listId: string): void })
       <Row
         leading={<Tile name={list.name} size={40} />}
         title={list.name}
-        subtitle={formatCount(activeItemCount, 'open item')}
+        subtitle={
+          activeItemCount === 0 ? 'No open items' : formatCount(activeItemCount, 'open item')
+        }
         onPress={() => onPick(list.id)}
       />
     </AccentProvider>

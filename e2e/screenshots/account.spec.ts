@@ -52,8 +52,7 @@ test('account deletion', async ({ openDevice, capture }) => {
   await capture(page, 'settings-delete-offline');
   await owner.goOnline();
   await getButton(page, 'Delete everything').click();
-  await waitForText(page, 'Your account and data were deleted');
-  await capture(page, 'settings-deleted');
+  await capture(page, 'settings-deleted', { toastText: 'Your account and data were deleted' });
 });
 
 test('link e-mail', async ({ page, mailbox, sql, capture }) => {
@@ -78,8 +77,7 @@ test('link e-mail', async ({ page, mailbox, sql, capture }) => {
   await waitForText(page, 'That code has expired');
   await capture(page, 'link-email-expired');
   await getButton(page, 'Send a new code').click();
-  await waitForText(page, 'Sent a new code');
-  await capture(page, 'link-email-resent');
+  await capture(page, 'link-email-resent', { toastText: 'Sent a new code' });
   await submitConfirmationCode(page, readConfirmationCode(await mailbox.takeMail(address)));
   await waitForText(page, 'E-mail linked');
   await capture(page, 'link-email-linked');

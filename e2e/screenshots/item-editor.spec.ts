@@ -18,6 +18,8 @@ test('a done recurring item', async ({ page, capture }) => {
   await getButton(page, 'Done · 3').click();
   await getButton(page, 'Edit Water plants').click();
   await capture(page, 'item-editor-recurring', { hasLargeText: true });
+  await getTextbox(page, 'Interval').fill('2');
+  await capture(page, 'item-editor-overdue');
 });
 
 test('an active item, and the list picker', async ({ page, capture }) => {
@@ -25,6 +27,9 @@ test('an active item, and the list picker', async ({ page, capture }) => {
   await capture(page, 'item-editor');
   await getButton(page, 'List, Around the house').click();
   await capture(page, 'item-editor-move');
+  await page.getByRole('radio', { name: 'Plants' }).click();
+  await getButton(page, 'Save').click();
+  await capture(page, 'item-editor-moved', { toastText: 'Moved' });
 });
 
 test('invalid fields, and the discard dialog', async ({ page, capture }) => {

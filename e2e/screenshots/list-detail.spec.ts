@@ -1,4 +1,15 @@
-import { getButton, getItem, getTextbox, openList, SAMPLE_SEED, swipeLeft, test } from '../support';
+import {
+  getButton,
+  getItem,
+  getTextbox,
+  getVisibleText,
+  openList,
+  SAMPLE_SEED,
+  startLongPress,
+  swipeLeft,
+  test,
+} from '../support';
+import { addMembers } from './add-members';
 
 const LONG_TITLE =
   'Ring the letting agent about the damp patch behind the wardrobe in the back bedroom, and ask ' +
@@ -7,8 +18,10 @@ const LONG_TITLE =
 test.describe('with the sample lists', () => {
   test.beforeEach(({ device }) => device.seed(SAMPLE_SEED));
 
-  test('quick add with an interval', async ({ page, capture }) => {
+  test('quick add with an interval', async ({ page, server, capture }) => {
+    await addMembers(page, server.url, 'Around the house', 2);
     await openList(page, 'Around the house');
+    await getVisibleText(page, 'Synced · 3 members').waitFor();
     await getButton(page, 'Done · 3').click();
     await getTextbox(page, 'Add an item').fill('Feed the fish every 2 days');
     await capture(page, 'list-detail-quick-add', { hasLargeText: true });
@@ -33,7 +46,21 @@ test.describe('with the sample lists', () => {
     await device.goOffline();
     await getItem(page, 'Lemons').click();
     await swipeLeft(getItem(page, 'Cherry tomatoes'));
-    await capture(page, 'list-detail-swipe');
+    await capture(page, 'list-detail-swipe', { toastText: 'Ticked' });
+  });
+
+  test('a dragged row', async ({ page, capture }) => {
+    await openList(page, 'Weekly shop');
+    const touch = await startLongPress(getItem(page, 'Sourdough loaf'));
+    await touch.moveBy(0, 80);
+    await capture(page, 'list-detail-drag');
+    await touch.release();
+  });
+
+  test('pasted lines', async ({ page, capture }) => {
+    await openList(page, 'Around the house');
+    await getTextbox(page, 'Add an item').fill('Sweep the porch\nOil the gate\nTest the alarm');
+    await capture(page, 'list-detail-pasted', { toastText: 'Added 3 items' });
   });
 
   test('menu', async ({ page, capture }) => {

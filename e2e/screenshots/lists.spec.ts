@@ -2,15 +2,14 @@ import {
   expect,
   getButton,
   getTextbox,
-  goBack,
-  joinList,
   openList,
   SAMPLE_SEED,
   selectListMenuAction,
-  shareList,
   test,
   waitUntilSynced,
 } from '../support';
+import { enableReminder, returnToLists, selectWeekdays } from '../support/reminder-flows';
+import { addMembers } from './add-members';
 
 const UNUSUAL_NAMES_SEED = {
   lists: [
@@ -26,15 +25,14 @@ test('first launch', async ({ page, capture }) => {
   await capture(page, 'lists-empty', { hasLargeText: true });
 });
 
-test('lists', async ({ device, page, openDevice, capture }) => {
+test('lists', async ({ device, page, server, capture }) => {
   await device.seed(SAMPLE_SEED);
-  await openList(page, 'Weekly shop');
-  await joinList((await openDevice()).page, await shareList(page));
-  await selectListMenuAction(page, 'Reminders');
-  await page.getByRole('switch', { name: 'Remind me' }).click();
-  await goBack(page);
-  await goBack(page);
-  await expect(page.getByText('Shared · 2')).toBeVisible();
+  await addMembers(page, server.url, 'Weekly shop', 1);
+  await addMembers(page, server.url, 'Around the house', 2);
+  await enableReminder(page, 'Weekly shop');
+  await selectWeekdays(page, ['Saturday']);
+  await returnToLists(page);
+  await expect(page.getByText('Shared · 3')).toBeVisible();
   await waitUntilSynced(page);
   await capture(page, 'lists', { hasLargeText: true });
 });
@@ -64,7 +62,8 @@ test('new list with full storage', async ({ device, page, pageErrors, capture })
   await getButton(page, 'New list').click();
   await getTextbox(page, 'List name').fill('Camping');
   await device.setStorageFull(true);
-  await capture(page, 'list-new-failed', { prepare: () => getButton(page, 'Save').click() });
+  await getButton(page, 'Save').click();
+  await capture(page, 'list-new-failed', { toastText: 'Couldn’t save' });
   expect(pageErrors.splice(0)).toContainEqual(expect.stringContaining('A local write failed'));
 });
 
@@ -78,7 +77,7 @@ test('edit and delete a list', async ({ device, page, capture }) => {
   await capture(page, 'list-delete', { hasLargeText: true });
 
   await getButton(page, 'Delete').click();
-  await capture(page, 'lists-deleted');
+  await capture(page, 'lists-deleted', { toastText: 'Deleted' });
 });
 
 test('recovery', async ({ device, page, pageErrors, capture }) => {

@@ -33,8 +33,8 @@ test('reminder off, on and edited', async ({ device, page, capture }) => {
   await getButton(page, 'Done').click();
 
   await selectWeekdays(page, ['Monday']);
-  const prepare = () => page.getByRole('checkbox', { name: 'Monday' }).click();
-  await capture(page, 'reminders-last-day', { prepare });
+  await page.getByRole('checkbox', { name: 'Monday' }).click();
+  await capture(page, 'reminders-last-day', { toastText: 'Keep at least one day' });
 });
 
 test('reminder without permission', async ({ device, page, capture }) => {
@@ -50,6 +50,14 @@ test('reminder without permission', async ({ device, page, capture }) => {
   await openTab(page, 'Settings');
   const prepare = () => getButton(page, 'Open settings').scrollIntoViewIfNeeded();
   await capture(page, 'reminders-denied-settings', { prepare });
+});
+
+test('reminder after a dismissed permission prompt', async ({ device, page, capture }) => {
+  await device.seed(SAMPLE_SEED);
+  await device.setStorageItem('dev.notificationPermission', 'undetermined');
+  await enableReminder(page, 'Weekly shop');
+  await expect(getButton(page, 'Allow notifications')).toBeVisible();
+  await capture(page, 'reminders-undetermined', { hasLargeText: true });
 });
 
 test('reminder that the system refuses', async ({ device, page, capture }) => {

@@ -31,18 +31,12 @@ test('share', async ({ openDevice, capture }) => {
   await selectListMenuAction(page, 'Share');
   await waitForText(page, 'Tom');
   await capture(page, 'share', { hasLargeText: true });
-  await capture(page, 'share-copied', { prepare: () => getButton(page, 'Copy code').click() });
+  await getButton(page, 'Copy code').click();
+  await capture(page, 'share-copied', { toastText: 'Code copied' });
   await getButton(page, 'Revoke and make new').click();
   await capture(page, 'share-revoke');
-  await capture(page, 'share-revoked', {
-    prepare: async () => {
-      if (await getButton(page, 'Revoke').isHidden()) {
-        await getButton(page, 'Revoke and make new').click();
-      }
-      await getButton(page, 'Revoke').click();
-      await waitForText(page, 'New code ready');
-    },
-  });
+  await getButton(page, 'Revoke').click();
+  await capture(page, 'share-revoked', { toastText: 'New code ready' });
   await owner.advanceClock(8 * DAY_MS);
   await waitForText(page, 'Your code has expired');
   await capture(page, 'share-expired');
@@ -110,8 +104,7 @@ test('members, as a member', async ({ openDevice, capture }) => {
   await capture(page, 'members-leave-offline', { hasLargeText: true });
   await member.goOnline();
   await getButton(page, 'Leave').click();
-  await waitForText(page, 'Left “Weekly shop”');
-  await capture(page, 'members-left');
+  await capture(page, 'members-left', { toastText: 'Left “Weekly shop”' });
 });
 
 test('members, as the owner of a full list', async ({ device, page, server, capture }) => {
@@ -135,6 +128,5 @@ test('members, as the owner of a full list', async ({ device, page, server, capt
   await getButton(page, 'Remove Tom').click();
   await capture(page, 'members-remove');
   await getButton(page, 'Remove').click();
-  await waitForText(page, 'Removed Tom');
-  await capture(page, 'members-removed');
+  await capture(page, 'members-removed', { toastText: 'Removed Tom' });
 });

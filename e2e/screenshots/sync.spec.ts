@@ -9,6 +9,7 @@ import {
   openList,
   openTab,
   SAMPLE_SEED,
+  selectListMenuAction,
   test,
   waitUntilSynced,
 } from '../support';
@@ -51,6 +52,15 @@ test('paused', async ({ device, page, capture, sql }) => {
   await openTab(page, 'Settings');
   await expect(getVisibleText(page, /^This phone was signed out/).last()).toBeVisible();
   await capture(page, 'sync-paused-settings');
+});
+
+test('list deleted by its owner', async ({ openDevice, capture }) => {
+  const { owner, member } = await openSharedList(openDevice, ['Milk']);
+  await selectListMenuAction(owner.page, 'Edit list');
+  await getButton(owner.page, 'Delete list').click();
+  await capture(owner.page, 'list-delete-shared');
+  await getButton(owner.page, 'Delete').click();
+  await capture(member.page, 'sync-list-removed', { toastText: 'You no longer have access' });
 });
 
 test('lost edit', async ({ openDevice, capture }) => {

@@ -38,22 +38,16 @@ test('long and right-to-left lines', async ({ device, page, capture }) => {
 test('toast after removing a line', async ({ device, page, capture }) => {
   await device.seed(SAMPLE_SEED);
   await openTemplateEditor(page, 'Travel');
-  await capture(page, 'template-editor-remove-toast', {
-    prepare: () =>
-      page
-        .getByRole('button', { name: /^Remove / })
-        .first()
-        .click(),
-  });
+  await getButton(page, 'Remove Passport').click();
+  await capture(page, 'template-editor-remove-toast', { toastText: 'Removed' });
 });
 
 test('at the limit', async ({ device, page, capture }) => {
   await device.seed({ templates: [{ name: 'Stocktake', items: buildTitles(300) }] });
   await openTemplateEditor(page, 'Stocktake');
   await getTextbox(page, 'Add a line').fill('One more');
-  await capture(page, 'template-editor-limit', {
-    prepare: () => getTextbox(page, 'Add a line').press('Enter'),
-  });
+  await getTextbox(page, 'Add a line').press('Enter');
+  await capture(page, 'template-editor-limit', { toastText: 'A template holds' });
 });
 
 test('deleted on another device', async ({ device, page, capture, server }) => {
@@ -63,7 +57,7 @@ test('deleted on another device', async ({ device, page, capture, server }) => {
   await deleteTemplateOnServer(server.url, await device.getTokens(), 'Deep clean');
   await device.moveToBackground();
   await device.moveToForeground();
-  await page.getByText('Deleted on another device').waitFor();
+  await page.getByText('Deleted on another phone').waitFor();
   await capture(page, 'template-editor-deleted');
 });
 

@@ -66,23 +66,18 @@ test.describe('tab', () => {
 
   for (const action of ['Duplicate', 'Delete']) {
     test(`toast after ${action}`, async ({ device, page, capture }) => {
-      await capture(page, `templates-${action.toLowerCase()}-toast`, {
-        async prepare() {
-          await device.seed({ templates: SAMPLE_SEED.templates });
-          await openTab(page, 'Templates');
-          await getSummaryButton(page, 'Travel').first().click();
-          await getButton(page, action).click();
-        },
-      });
+      await device.seed(SAMPLE_SEED);
+      await openTemplateSheet(page, 'Travel');
+      await getButton(page, action).click();
+      await capture(page, `templates-${action.toLowerCase()}-toast`, { toastText: 'Travel' });
     });
   }
 
   test('at the limit', async ({ device, page, capture }) => {
     await device.seed({ templates: buildTitles(200).map((name) => ({ name, items: ['Milk'] })) });
     await openTab(page, 'Templates');
-    await capture(page, 'templates-limit', {
-      prepare: () => getButton(page, 'New template').click(),
-    });
+    await getButton(page, 'New template').click();
+    await capture(page, 'templates-limit', { toastText: 'You can have' });
   });
 });
 
@@ -105,13 +100,11 @@ test.describe('save as template', () => {
   test('toast after replacing', async ({ device, page, capture }) => {
     await device.seed(withList('Travel', ['Passport', 'Tickets']));
     await openList(page, 'Travel');
-    await capture(page, 'template-save-toast', {
-      async prepare() {
-        await selectListMenuAction(page, 'Save as template');
-        await getButton(page, 'Save').click();
-        await getButton(page, 'Replace').click();
-      },
-    });
+
+    await selectListMenuAction(page, 'Save as template');
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Replace').click();
+    await capture(page, 'template-save-toast', { toastText: 'Replaced' });
   });
 
   test('over the limit', async ({ device, page, capture }) => {
@@ -160,12 +153,10 @@ test.describe('import', () => {
   test('toast', async ({ device, page, capture }) => {
     await device.seed(withList('Porto', ['Train tickets']));
     await openList(page, 'Porto');
-    await capture(page, 'template-import-toast', {
-      async prepare() {
-        await selectListMenuAction(page, 'Import template');
-        await getSummaryButton(page, 'Import Travel').click();
-      },
-    });
+
+    await selectListMenuAction(page, 'Import template');
+    await getSummaryButton(page, 'Import Travel').click();
+    await capture(page, 'template-import-toast', { toastText: 'Added' });
   });
 
   test('suggestions in an empty list', async ({ device, page, capture }) => {

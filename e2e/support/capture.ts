@@ -1,9 +1,10 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from '../../dev/server-environment';
 import { findAccessibilityViolations } from './accessibility';
+import { startTouch } from './gestures';
 import { emulateScreen, emulateTextScale, REGULAR_SCREEN, SMALL_SCREEN } from './screens';
 import { waitUntilStable } from './stability';
 import { hideSystemBars, showSystemBars } from './system-bars';
@@ -22,10 +23,16 @@ type VariantName = keyof typeof VARIANTS;
 
 const DEFAULT_VARIANT_NAMES: VariantName[] = ['light', 'dark', 'small-dark', 'small-light'];
 
+/** Inside the toast's padding, where a press selects no text. */
+const TOAST_PRESS_POSITION = { x: 12, y: 8 };
+const TOAST_SWIPE_DISTANCE = 66;
+
 export interface CaptureOptions {
   /** Adds the variant with 200% text. */
   hasLargeText?: boolean;
-  /** Runs before each variant, to bring back a state that does not last, such as a toast. */
+  /** The text of a toast, which is then kept on screen for all variants and dismissed afterwards. */
+  toastText?: string | RegExp;
+  /** Runs before each variant, for example to scroll an element into view. */
   prepare?: () => Promise<unknown>;
 }
 
@@ -36,8 +43,9 @@ export interface CaptureOptions {
 export async function captureScene(
   page: Page,
   name: string,
-  { hasLargeText = false, prepare }: CaptureOptions = {},
+  { hasLargeText = false, toastText, prepare }: CaptureOptions = {},
 ): Promise<void> {
+  const toast = toastText ? await holdToast(page, toastText) : null;
   for (const variantName of getVariantNames(hasLargeText)) {
     const { screen, colorScheme, textScale } = VARIANTS[variantName];
     await emulateScreen(page, screen);
@@ -58,6 +66,29 @@ export async function captureScene(
   }
   await emulateScreen(page, REGULAR_SCREEN);
   await page.emulateMedia({ colorScheme: 'light' });
+  if (toast) {
+    await dismissHeldToast(toast);
+  }
+}
+
+/** Presses the toast without releasing it, which blocks its timeout. */
+async function holdToast(page: Page, text: string | RegExp): Promise<Locator> {
+  const toast = page.getByRole('alert').filter({ hasText: text });
+  await toast.waitFor();
+  await waitUntilStable(page);
+  await toast.hover({ position: TOAST_PRESS_POSITION });
+  await page.mouse.down();
+  return toast;
+}
+
+/** Swipes the toast down. It fails if the toast disappeared during the capture. */
+async function dismissHeldToast(toast: Locator): Promise<void> {
+  await expect(toast).toBeVisible();
+  await toast.page().mouse.up();
+  const touch = await startTouch(toast);
+  await touch.moveBy(0, TOAST_SWIPE_DISTANCE);
+  await touch.release();
+  await expect(toast).toBeHidden();
 }
 
 function getVariantNames(hasLargeText: boolean): VariantName[] {

@@ -7,6 +7,9 @@ export const LONG_PRESS_DELAY_MS = 350;
 /** Well beyond the list's drop animation. */
 const DROP_TIMEOUT_MS = 600;
 
+/** By default the list fades the dragged row, which then looks disabled. It is still enlarged. */
+const CELL_ANIMATIONS = { opacity: 1 };
+
 export interface Drag {
   from: number;
   to: number;
@@ -77,6 +80,7 @@ export function useDragReorder({ onStart, onDrop, onFinish }: DragHandlers) {
     onIndexChange: useWorkletHandler(updateDrag),
     onDragEnd: useWorkletHandler(dropRow),
     onReorder: finishDrag,
+    cellAnimations: CELL_ANIMATIONS,
   };
   return { drag, keyVersion, dragHandlers };
 }

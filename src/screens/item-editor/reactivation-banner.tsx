@@ -22,7 +22,7 @@ export function ReactivationBanner({ doneAt, draft, time }: ReactivationBannerPr
       <Banner
         icon="clock-outline"
         title="Back as soon as you save"
-        message="That much time has passed since it was ticked."
+        message="That much time has already passed."
       />
     );
   }

@@ -9,11 +9,9 @@ import { useServerAction } from '../../components/sharing/use-server-action';
 import { showToast } from '../../components/toast';
 import { CONFIRMATION_CODE_LENGTH } from '../../domain/code-input';
 import { useRuntime } from '../../providers/runtime-context';
-import type { ConfirmLinkResult, StartLinkResult } from '../../sync/action-results';
+import type { Confirmation, ConfirmLinkResult, StartLinkResult } from '../../sync/action-results';
 import { spacing } from '../../theme/metrics';
 import { CONFIRM_FAILURE_TEXTS, SEND_FAILURE_TEXTS } from './link-texts';
-
-export type Confirmation = Extract<ConfirmLinkResult, { status: 'ok' }>;
 
 interface CodeStepProps {
   initialCode: string;

@@ -9,8 +9,9 @@ import { CONFIRMATION_CODE_LENGTH, parseCodeInput } from '../../domain/code-inpu
 import type { ScreenProps } from '../../navigation/routes';
 import { useProfile } from '../../providers/use-profile';
 import { useNeedsReconnect } from '../../providers/use-sync-status';
+import type { Confirmation } from '../../sync/action-results';
 import { AddressStep } from './address-step';
-import { CodeStep, type Confirmation } from './code-step';
+import { CodeStep } from './code-step';
 import { describeOutcome, PURPOSE_TEXTS, type LinkPurpose } from './link-texts';
 
 export function LinkEmailScreen({ route, navigation }: ScreenProps<'LinkEmail'>) {

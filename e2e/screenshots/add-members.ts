@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { ApiUser } from '../../test/api-user';
-import { goBack, openList, shareList } from '../support';
+import { getVisibleText, goBack, openList, shareList } from '../support';
 
 /** Shares a list with `memberCount` new accounts. It starts and ends on Lists. */
 export async function addMembers(
@@ -17,4 +17,5 @@ export async function addMembers(
     await user.join(code);
   }
   await goBack(page);
+  await getVisibleText(page, 'Code copied').waitFor({ state: 'hidden' });
 }

@@ -1,3 +1,4 @@
+import { STORAGE_KEYS } from '../../dev/storage-keys';
 import {
   expect,
   getButton,
@@ -39,7 +40,7 @@ test('reminder off, on and edited', async ({ device, page, capture }) => {
 
 test('reminder without permission', async ({ device, page, capture }) => {
   await device.seed(SAMPLE_SEED);
-  await device.setStorageItem('dev.notificationPermission', 'denied');
+  await device.setNotificationPermission('denied');
   await enableReminder(page, 'Around the house');
   await page.getByRole('radio', { name: 'Weekends' }).click();
   await capture(page, 'reminders-denied', { hasLargeText: true });
@@ -54,7 +55,7 @@ test('reminder without permission', async ({ device, page, capture }) => {
 
 test('reminder after a dismissed permission prompt', async ({ device, page, capture }) => {
   await device.seed(SAMPLE_SEED);
-  await device.setStorageItem('dev.notificationPermission', 'undetermined');
+  await device.setNotificationPermission('undetermined');
   await enableReminder(page, 'Weekly shop');
   await expect(getButton(page, 'Allow notifications')).toBeVisible();
   await capture(page, 'reminders-undetermined', { hasLargeText: true });
@@ -63,7 +64,7 @@ test('reminder after a dismissed permission prompt', async ({ device, page, capt
 test('reminder that the system refuses', async ({ device, page, capture }) => {
   await device.seed(SAMPLE_SEED);
   // Invalid JSON makes the preview's notifier reject.
-  await device.setStorageItem('dev.notifications', 'invalid');
+  await device.setStorageItem(STORAGE_KEYS.notifications, 'invalid');
   await enableReminder(page, 'Plants');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await capture(page, 'reminders-failed');
@@ -89,7 +90,7 @@ test('reminder on Android with a 12-hour clock and a long name', async ({
   const { page } = await openDevice({
     locale: 'en-US',
     seed: { lists: [{ name, color: 'pink', items: ['Make up the spare bed'] }] },
-    storage: { 'dev.exactAlarmSetting': 'available' },
+    storage: { [STORAGE_KEYS.exactAlarmSetting]: 'available' },
   });
   await enableReminder(page, name);
   await page.getByRole('radio', { name: 'Weekdays' }).click();

@@ -1,3 +1,4 @@
+import { STORAGE_KEYS } from '../../dev/storage-keys';
 import {
   addItems,
   deleteItem,
@@ -47,7 +48,10 @@ test('paused', async ({ device, page, capture, sql }) => {
   await waitUntilSynced(page);
   const tokens = await device.getTokens();
   await sql`delete from refresh_tokens where user_id = ${tokens.userId}`;
-  await device.setStorageItem('dev.tokens', JSON.stringify({ ...tokens, accessToken: 'expired' }));
+  await device.setStorageItem(
+    STORAGE_KEYS.tokens,
+    JSON.stringify({ ...tokens, accessToken: 'expired' }),
+  );
   await device.launch();
   await openTab(page, 'Settings');
   await expect(getVisibleText(page, /^This phone was signed out/).last()).toBeVisible();

@@ -99,6 +99,20 @@ describe('deltas', () => {
     expect([lists.length, memberships.length, items.length]).toEqual([1, 2, 2]);
   });
 
+  it("does not reveal a deleted item's text to a later member", async () => {
+    const { owner, listId } = await createUserWithList(server);
+    const itemId = await owner.createItem(listId, { title: 'Gift for Tom', note: 'A scarf' });
+    await owner.push(buildDelete('item', itemId));
+    const newcomer = await createUser(server);
+    const cursor = await newcomer.getCursor();
+
+    await newcomer.join(await owner.createInviteCode(listId)).expect(200);
+
+    expect((await newcomer.pull(cursor)).items).toMatchObject([
+      { id: itemId, title: '', note: '' },
+    ]);
+  });
+
   it('serves nothing of a deleted list', async () => {
     const { owner, member, listId } = await createSharedList(server);
     const cursor = await member.getCursor();

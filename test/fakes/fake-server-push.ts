@@ -60,6 +60,9 @@ function applyItemChange(state, userId, change) {
   if (!state.getRole(item?.listId ?? payload.listId, userId)) {
     return 'forbidden';
   }
+  if (change.op === 'delete') {
+    Object.assign(item, { title: '', note: '' });
+  }
   const current = item ?? { id, doneAt: null, createdBy: userId };
   const fields = applyItemUpdate(current, payload, Date.parse(change.createdAt));
   return item

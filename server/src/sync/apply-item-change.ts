@@ -55,7 +55,8 @@ export function deleteItem(state: PushState, command: CommandOf<'deleteItem'>): 
   if (!canAccess(state, list)) return 'forbidden';
   if (item.deletedAt) return 'ok';
 
-  state.items.save({ ...item, updatedAt: state.now, deletedAt: state.now });
+  // The text is erased, because members who join later receive the tombstone too.
+  state.items.save({ ...item, title: '', note: '', updatedAt: state.now, deletedAt: state.now });
   state.lists.save({ ...list, liveItemCount: list.liveItemCount - 1 });
   return 'ok';
 }

@@ -1,6 +1,5 @@
-const MINUTE_MS = 60_000;
-const HOUR_MS = 3_600_000;
-const DAY_MS = 86_400_000;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+
 const MAX_QUOTED_NAME_COUNT = 3;
 
 // A flag, or one code point with its combining marks, skin tone, tags and joined code points.

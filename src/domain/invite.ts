@@ -1,6 +1,5 @@
 import { formatCount, quoteText } from './format';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from './time';
 
 export interface Invite {
   code: string;

@@ -22,5 +22,5 @@ export type LostTextNotice = { wasDeleted: boolean } & (
   { kind: 'itemLost'; item: Item } | { kind: 'templateLost'; template: TemplateFields }
 );
 
-/** Something that a sync took from the user, to be shown once. */
+/** A list or an edit that a sync removed. The user is told once. */
 export type Notice = ListRemovalNotice | LostTextNotice;

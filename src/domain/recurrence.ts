@@ -1,5 +1,6 @@
 import { MAX_RECURRENCE_VALUE } from './limits';
 import { toAsciiDigits } from './text';
+import { DAY_MS, HOUR_MS } from './time';
 
 export const RECURRENCE_UNITS = ['hours', 'days', 'weeks'] as const;
 
@@ -12,9 +13,9 @@ export interface Recurrence {
 
 /** Fixed durations: a day is 24 hours, also across a daylight-saving change. */
 const UNIT_DURATION_MS: Record<RecurrenceUnit, number> = {
-  hours: 3_600_000,
-  days: 86_400_000,
-  weeks: 604_800_000,
+  hours: HOUR_MS,
+  days: DAY_MS,
+  weeks: 7 * DAY_MS,
 };
 
 export function getReactivationTime(

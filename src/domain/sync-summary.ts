@@ -31,6 +31,6 @@ export function getSyncPhase(facts: SyncFacts): SyncPhase {
 
 /** Returns, for example, "Synced" or "Offline · 3 pending". */
 export function formatSyncLabel(phase: SyncPhase, pendingCount: number): string {
-  const isWaiting = (phase === 'offline' || phase === 'paused') && pendingCount > 0;
-  return isWaiting ? `${PHASE_LABELS[phase]} · ${pendingCount} pending` : PHASE_LABELS[phase];
+  const hasCount = (phase === 'offline' || phase === 'paused') && pendingCount > 0;
+  return hasCount ? `${PHASE_LABELS[phase]} · ${pendingCount} pending` : PHASE_LABELS[phase];
 }

@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { parseTimeOfDay } from '../domain/reminder-time';
+import { HOUR_MS } from '../domain/time';
 import {
   getNotificationId,
   type NotificationPermission,
@@ -17,7 +18,7 @@ const IOS_CAPACITY = 64;
 /** Android allows an app 500 alarms; the remainder is left to other libraries. */
 const ANDROID_CAPACITY = 450;
 /** Android delivers an inexact alarm up to an hour late. */
-const ANDROID_MAX_DELIVERY_DELAY_MS = 3_600_000;
+const ANDROID_MAX_DELIVERY_DELAY_MS = HOUR_MS;
 /** The API level of Android 12, which introduced the "Alarms & reminders" setting. */
 const EXACT_ALARM_SETTING_API_LEVEL = 31;
 

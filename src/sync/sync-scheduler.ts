@@ -23,7 +23,7 @@ interface SchedulerDependencies {
 /** Decides when the engine runs a cycle: the triggers, the retry schedule and the socket. */
 export class SyncScheduler {
   private readonly socket: RealtimeSocket;
-  private unsubscribers: (() => void)[] = [];
+  private unsubscribeFunctions: (() => void)[] = [];
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private pollTimer: ReturnType<typeof setInterval> | undefined;
   private outboxVersion = 0;
@@ -44,7 +44,7 @@ export class SyncScheduler {
     const { services, store, engine } = this.dependencies;
     this.stop();
     this.lastSequence = getLastSequence(store);
-    this.unsubscribers = [
+    this.unsubscribeFunctions = [
       store.subscribe(() => this.handleStoreChange()),
       engine.subscribe(() => this.handleStatusChange()),
       services.isConnected.subscribe(() => this.handleConnectivityChange()),
@@ -56,8 +56,8 @@ export class SyncScheduler {
   }
 
   stop(): void {
-    this.unsubscribers.forEach((unsubscribe) => unsubscribe());
-    this.unsubscribers = [];
+    this.unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    this.unsubscribeFunctions = [];
     clearTimeout(this.retryTimer);
     clearInterval(this.pollTimer);
     this.socket.setUrl(null);
@@ -125,7 +125,7 @@ export class SyncScheduler {
     clearInterval(this.pollTimer);
     if (services.isForeground.get()) {
       this.pollTimer = setInterval(() => {
-        // Recurring items return, and relative times move on, without any write.
+        // Reactivation and relative times depend on the clock, and cause no write.
         store.invalidateAll();
         engine.requestCycle();
       }, POLL_INTERVAL_MS);

@@ -41,7 +41,7 @@ export async function mergeAccounts(
     }));
 
   const transfer = { sourceId: source.id, targetId: target.id, now };
-  const adoptsDisplayName = target.displayName === '' && source.displayName !== '';
+  const shouldAdoptDisplayName = target.displayName === '' && source.displayName !== '';
   await transaction.runBatch([
     transferInviteCodes(transfer),
     transferLists(transfer),
@@ -51,10 +51,10 @@ export async function mergeAccounts(
     copyChangeResults(transfer),
     upsertMemberships({ rows: movedMemberships }),
     endMemberships({ userId: source.id, listIds, now }),
-    adoptsDisplayName
+    shouldAdoptDisplayName
       ? updateDisplayName({ userId: target.id, displayName: source.displayName })
       : null,
-    adoptsDisplayName ? stampMembershipsOfUser({ userId: target.id, now }) : null,
+    shouldAdoptDisplayName ? stampMembershipsOfUser({ userId: target.id, now }) : null,
     deleteUser({ userId: source.id }),
   ]);
 

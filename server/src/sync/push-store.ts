@@ -30,11 +30,11 @@ export async function loadPushState(
   commands: Command[],
 ): Promise<PushState> {
   const { listIds, itemIds, templateIds } = collectReferencedIds(commands);
-  const changesDisplayName = commands.some(({ type }) => type === 'updateUser');
-  const createsList = commands.some(({ type }) => type === 'createList');
+  const hasDisplayNameChange = commands.some(({ type }) => type === 'updateUser');
+  const hasListCreate = commands.some(({ type }) => type === 'createList');
 
   // The display name shows in every list of the caller. The user lock keeps that set from growing.
-  if (changesDisplayName) {
+  if (hasDisplayNameChange) {
     const [, memberships] = await transaction.runBatch([
       lockUser({ userId }),
       selectMembershipsOfUser({ userId }),
@@ -52,7 +52,7 @@ export async function loadPushState(
       itemIds.length > 0 ? selectItems({ itemIds }) : null,
       templateIds.length > 0 ? selectTemplates({ templateIds }) : null,
       templateIds.length > 0 ? countTemplates({ userId }) : null,
-      createsList || changesDisplayName ? selectMembershipsOfUser({ userId }) : null,
+      hasListCreate || hasDisplayNameChange ? selectMembershipsOfUser({ userId }) : null,
     ]);
 
   // An item that was created between the two statements brings a list that is not locked.

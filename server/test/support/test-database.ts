@@ -6,7 +6,7 @@ const BASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@local
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(BASE_URL);
   url.pathname = databaseName;
   return url.href;

@@ -177,3 +177,16 @@ test('a new row scrolls into view in a long list, which stays virtualized', asyn
   await expect(getItem(page, 'Bicycle')).toBeInViewport({ ratio: 1 });
   expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
 });
+
+test('a new row scrolls into view below rows that are far taller than the estimate', async ({
+  device,
+  page,
+}) => {
+  const items = Array.from({ length: 60 }, (_, index) => `Box ${index} ${'fragile '.repeat(23)}!`);
+  await device.seed({ lists: [{ name: 'Moving house', items }] });
+  await openList(page, 'Moving house');
+
+  await addItems(page, ['Bicycle']);
+
+  await expect(getItem(page, 'Bicycle')).toBeInViewport({ ratio: 1 });
+});

@@ -44,7 +44,7 @@ export function ItemList({ listId, ref }: ItemListProps) {
   const [layouts] = useState(() => new RowLayouts());
   const actions = useRowActions(listId, freezeControls);
   const { drag, dragProps } = useRowDrag(listId, rowIds, freezeControls);
-  const { listRef, scrollToRow, scrollToTarget } = useScrollToRow(rowIds);
+  const { listRef, scrollToRow, correctScroll } = useScrollToRow(rowIds);
   const refreshControl = usePullToRefresh(drag === null);
   const { listStyle, contentStyle } = useListStyles();
 
@@ -87,7 +87,7 @@ export function ItemList({ listId, ref }: ItemListProps) {
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      onContentSizeChange={scrollToTarget}
+      onContentSizeChange={correctScroll}
       style={listStyle}
       contentContainerStyle={contentStyle}
       {...dragProps}

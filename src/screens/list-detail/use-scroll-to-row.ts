@@ -11,6 +11,7 @@ const MAX_ANIMATED_INDEX = 30;
 export function useScrollToRow(rowIds: string[]) {
   const listRef = useRef<FlatList<string>>(null);
   const [target, setTarget] = useState<{ rowId: string } | null>(null);
+  const correctionTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isMotionReduced = useReducedMotion();
   const index = target ? rowIds.indexOf(target.rowId) : -1;
 
@@ -21,12 +22,21 @@ export function useScrollToRow(rowIds: string[]) {
     }
   }, [index, isMotionReduced]);
 
-  useEffect(scrollToTarget, [scrollToTarget]);
+  useEffect(() => {
+    scrollToTarget();
+    return () => clearTimeout(correctionTimer.current);
+  }, [scrollToTarget]);
+
+  // The content can report its new size before the rows report theirs, which the offset needs.
+  const correctScroll = useCallback(() => {
+    clearTimeout(correctionTimer.current);
+    correctionTimer.current = setTimeout(scrollToTarget);
+  }, [scrollToTarget]);
 
   useEffect(() => {
     const timer = index === -1 ? undefined : setTimeout(() => setTarget(null), SETTLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [target, index]);
 
-  return { listRef, scrollToRow: (rowId: string) => setTarget({ rowId }), scrollToTarget };
+  return { listRef, scrollToRow: (rowId: string) => setTarget({ rowId }), correctScroll };
 }

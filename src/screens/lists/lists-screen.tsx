@@ -30,6 +30,8 @@ export function ListsScreen() {
         data={listIds}
         keyExtractor={(listId) => listId}
         renderItem={renderListCard}
+        // The default window would render about 100 cards right after launch.
+        windowSize={5}
         refreshControl={refreshControl}
         ListHeaderComponent={needsReconnect ? ReconnectBanner : null}
         ListEmptyComponent={NoLists}

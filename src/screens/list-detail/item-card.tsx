@@ -76,7 +76,7 @@ export function ItemCard({ item, recurrenceText, actions, isSwiped, onDragStart 
           >
             {item.title}
           </Text>
-          {item.note !== '' && (
+          {!isDone && item.note !== '' && (
             <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
               {item.note}
             </Text>

@@ -46,7 +46,7 @@ export function AllDoneState({ listId }: { listId: string }) {
         title="All done"
         message={
           reactivateAt === null
-            ? 'Add something new, or use Untick all in the menu to start again.'
+            ? 'Add something new, or choose “Untick all” in the menu to start again.'
             : 'Repeating items will come back.'
         }
       />

@@ -97,7 +97,7 @@ function TitleHints({ listId, title, onSelect }: TitleHintsProps) {
           icon="information-outline"
           tone="neutral"
           title="This list is full"
-          message={`The limit is ${MAX_ACTIVE_ITEM_COUNT} items. Tick or delete one to make room.`}
+          message={`A list holds ${MAX_ACTIVE_ITEM_COUNT} open items. Tick or delete one to make room.`}
         />
       </View>
     );

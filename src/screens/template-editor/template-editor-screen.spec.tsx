@@ -9,6 +9,7 @@ import {
   getButtonNames,
   openTab,
   pressButton,
+  pressButtonTwice,
 } from '../../../test/screen-actions';
 import { getTemplateTitles, seedTemplate } from '../../../test/template-factories';
 import {
@@ -68,6 +69,16 @@ describe('a new template', () => {
     expect(getTemplates(store)).toMatchObject([
       { name: 'Chores', items: [{ title: 'Sheets', recurrence: { value: 2, unit: 'weeks' } }] },
     ]);
+  });
+
+  it('is saved once for a double tap', async () => {
+    await openNewTemplate();
+    await enterText('Template name', 'Chores');
+    await addLine('Sheets');
+
+    await pressButtonTwice('Save');
+
+    expect(getTemplates(store)).toHaveLength(1);
   });
 
   it('needs a name and a line', async () => {

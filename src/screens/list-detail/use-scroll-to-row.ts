@@ -16,11 +16,12 @@ export function useScrollToRow(rowIds: string[]) {
   const index = target ? rowIds.indexOf(target.rowId) : -1;
 
   const scrollToTarget = useCallback(() => {
-    if (index !== -1) {
+    if (target && index !== -1) {
       const animated = !isMotionReduced && index <= MAX_ANIMATED_INDEX;
-      listRef.current?.scrollToIndex({ index, viewPosition: 0.8, animated });
+      // After an interrupted render the list can lack this row, and `scrollToIndex` would throw.
+      listRef.current?.scrollToItem({ item: target.rowId, viewPosition: 0.8, animated });
     }
-  }, [index, isMotionReduced]);
+  }, [target, index, isMotionReduced]);
 
   useEffect(() => {
     scrollToTarget();

@@ -37,4 +37,6 @@ module.exports = {
   ],
   // The first render of a test file transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // Each screen test file loads React Native again, so a worker's heap grows until it is replaced.
+  workerIdleMemoryLimit: '1GB',
 };
